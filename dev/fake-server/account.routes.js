@@ -1,0 +1,58 @@
+const { randomUUID } = require('node:crypto');
+const { addDays } = require('date-fns');
+const express = require('express');
+
+const SESSION_DURATION_DAYS = 180;
+
+function getToken(request) {
+  return request.get('Authorization')?.replace(/^Bearer /i, '');
+}
+
+/** Returns the user of the request's session, or undefined without a valid session. */
+function findSessionUser(state, request) {
+  const userId = state.sessions.get(getToken(request));
+  return state.accounts.find(({ user }) => user.id === userId)?.user;
+}
+
+function findClassError({ role, classIds }, classes) {
+  const unknownClassId = classIds.find((classId) => !classes.some(({ id }) => id === classId));
+  if (unknownClassId) return `classIds contains the unknown class "${unknownClassId}".`;
+  if (role === 'student' && classIds.length > 1) return 'A student has at most one class.';
+  return null;
+}
+
+function createAccountRouter({ state, getNow, streams }) {
+  const router = express.Router();
+
+  router.post('/auth/login', (request, response) => {
+    const username = request.body.username.trim().toLowerCase();
+    const account = state.accounts.find(({ user }) => user.username === username);
+    if (account?.password !== request.body.password) {
+      response.status(401).json({ code: 'invalid_credentials', message: 'Wrong credentials.' });
+      return;
+    }
+    const token = randomUUID();
+    state.sessions.set(token, account.user.id);
+    const expiresAt = addDays(getNow(), SESSION_DURATION_DAYS).toISOString();
+    response.json({ token, expiresAt, user: account.user });
+  });
+
+  router.post('/auth/logout', (request, response) => {
+    state.sessions.delete(getToken(request));
+    streams.endSessionStreams(getToken(request));
+    response.status(204).end();
+  });
+
+  router.get('/me', (request, response) => response.json(findSessionUser(state, request)));
+
+  router.put('/me', (request, response) => {
+    const user = findSessionUser(state, request);
+    const message = findClassError({ ...user, ...request.body }, state.classes);
+    if (message) response.status(400).json({ code: 'invalid_request', message });
+    else response.json(Object.assign(user, request.body));
+  });
+
+  return router;
+}
+
+module.exports = { createAccountRouter, findSessionUser, getToken };
