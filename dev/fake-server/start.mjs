@@ -1,8 +1,5 @@
+import { API_PORT } from '../scripts/addresses.mjs';
+import { startServer } from '../scripts/start-server.mjs';
 import { createFakeServer } from './create-fake-server.js';
 
-const port = Number(process.env.PORT ?? 3000);
-
-createFakeServer().app.listen(port, (error) => {
-  if (error) throw error;
-  console.log(`The fake server listens on port ${port}.`);
-});
+await startServer(createFakeServer().app, API_PORT);

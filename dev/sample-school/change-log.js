@@ -3,12 +3,13 @@ const { formatSchoolDate, getNextSchoolDay } = require('./school-calendar');
 
 const CHANGES_PATH = '/dev/changes';
 
+// Afternoon periods, which no other entry of 8b occupies.
 const CHANGE_TEMPLATES = [
-  { kind: 'cancelled', period: 4, subject: 'Ch', teacher: 'NEU', room: 'C2' },
-  { kind: 'substitute', period: 5, subject: 'E', teacher: 'KOC', room: '204', newTeacher: 'ZIM' },
-  { kind: 'roomChange', period: 8, subject: 'Mu', teacher: 'VOG', room: 'M1', newRoom: 'Aula' },
-  { kind: 'substitute', period: 9, subject: 'Ph', teacher: 'RIE', room: 'P1', newTeacher: 'MEY' },
-  { kind: 'cancelled', period: 10, subject: 'Sp', teacher: 'JÄG', room: 'TH1' },
+  { kind: 'cancelled', period: 8, subject: 'Ch', teacher: 'NEU', room: 'C2' },
+  { kind: 'substitute', period: 9, subject: 'E', teacher: 'KOC', room: '204', newTeacher: 'ZIM' },
+  { kind: 'roomChange', period: 7, subject: 'Mu', teacher: 'VOG', room: 'M1', newRoom: 'Aula' },
+  { kind: 'substitute', period: 10, subject: 'Ph', teacher: 'RIE', room: 'P1', newTeacher: 'MEY' },
+  { kind: 'cancelled', period: 11, subject: 'Sp', teacher: 'JÄG', room: 'TH1' },
 ];
 
 /** The note holds the sequence number, so that no two changes have the same hash. */
