@@ -1,7 +1,9 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const cors = require('cors');
 const express = require('express');
 const OpenApiValidator = require('express-openapi-validator');
+const yaml = require('js-yaml');
 const { createChangeLog } = require('../sample-school/change-log');
 const { createAccountRouter, findSessionUser } = require('./account.routes');
 const { createState } = require('./create-state');
@@ -12,7 +14,6 @@ const { createSchoolRouter } = require('./school.routes');
 const API_SPEC_PATH = path.join(__dirname, '../../backend/openapi.yaml');
 const ERROR_CODES = { 401: 'unauthorized', 404: 'not_found', 500: 'internal_error' };
 
-// Express recognizes an error handler by its four parameters.
 function handleError(error, request, response, next) {
   if (response.headersSent) {
     next(error);
@@ -64,7 +65,8 @@ function createFakeServer({ getNow = () => new Date() } = {}) {
   app.use(express.json());
   app.use(
     OpenApiValidator.middleware({
-      apiSpec: API_SPEC_PATH,
+      // Given a path, the validator cannot read the file inside Jest.
+      apiSpec: yaml.load(readFileSync(API_SPEC_PATH, 'utf8')),
       validateResponses: true,
       validateSecurity: {
         handlers: { bearerToken: (request) => Boolean(findSessionUser(state, request)) },
