@@ -16,8 +16,12 @@ function findSessionUser(state, request) {
 
 function findClassError({ role, classIds }, classes) {
   const unknownClassId = classIds.find((classId) => !classes.some(({ id }) => id === classId));
-  if (unknownClassId) return `classIds contains the unknown class "${unknownClassId}".`;
-  if (role === 'student' && classIds.length > 1) return 'A student has at most one class.';
+  if (unknownClassId) {
+    return { code: 'unknown_class', message: `classIds contains the unknown "${unknownClassId}".` };
+  }
+  if (role === 'student' && classIds.length > 1) {
+    return { code: 'too_many_classes', message: 'A student has at most one class.' };
+  }
   return null;
 }
 
@@ -47,8 +51,8 @@ function createAccountRouter({ state, getNow, streams }) {
 
   router.put('/me', (request, response) => {
     const user = findSessionUser(state, request);
-    const message = findClassError({ ...user, ...request.body }, state.classes);
-    if (message) response.status(400).json({ code: 'invalid_request', message });
+    const error = findClassError({ ...user, ...request.body }, state.classes);
+    if (error) response.status(400).json(error);
     else response.json(Object.assign(user, request.body));
   });
 

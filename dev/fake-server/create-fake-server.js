@@ -23,7 +23,7 @@ function handleError(error, request, response, next) {
   if (status === 500) console.error(error);
   response
     .status(status)
-    .json({ code: ERROR_CODES[status] ?? 'invalid_request', message: error.message });
+    .json({ code: ERROR_CODES[status] ?? 'bad_request', message: error.message });
 }
 
 function connectChangeLog({ state, getNow, streams }) {

@@ -1,5 +1,9 @@
+import { userInfo } from 'node:os';
 import pg from 'pg';
 import { ScriptError } from './run-script.mjs';
+
+// For a URL without a user name pg falls back to USER, which may be unset.
+pg.defaults.user ||= userInfo().username;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const URL_EXAMPLE = 'postgres://user:password@localhost:5432/freistunde_dev';

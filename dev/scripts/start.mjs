@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import path from 'node:path';
 import { MENU_PATH, PLAN_PATH } from '../sample-school/create-sample-school.mjs';
 import {
@@ -19,9 +18,6 @@ import { seedDatabase } from './seed-database.mjs';
 const databaseUrl = process.env.DATABASE_URL || 'postgres://localhost:5432/freistunde_dev';
 const schoolOrigin = getLocalOrigin(SAMPLE_SCHOOL_PORT);
 
-// For a URL without a user name pg falls back to PGUSER and then to USER, which may be unset.
-process.env.PGUSER ||= userInfo().username;
-
 const sampleSchool = {
   name: 'school',
   command: 'node sample-school/start.mjs',
@@ -39,6 +35,8 @@ const backend = {
     PLAN_SOURCE: schoolOrigin + PLAN_PATH,
     MENU_SOURCE: schoolOrigin + MENU_PATH,
     IMPORT_INTERVAL_SECONDS: 5,
+    // At "info" the log lines of each import scroll Expo's QR code off the screen.
+    LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
     CORS_ORIGINS: `${getLocalOrigin(EXPO_PORT)} ${getLanOrigin(EXPO_PORT)}`,
   },
 };

@@ -33,7 +33,7 @@ test('a request that violates openapi.yaml gives a 400 with code and message', a
   const { updateUser } = await startFakeServer(context);
   const response = await updateUser({ teacherCode: 'm' });
   const { code, message } = await response.json();
-  assert.deepEqual([response.status, code], [400, 'invalid_request']);
+  assert.deepEqual([response.status, code], [400, 'bad_request']);
   assert.match(message, /teacherCode/);
 });
 
