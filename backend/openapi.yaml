@@ -155,6 +155,13 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Health' }
         default: { $ref: '#/components/responses/Error' }
+    head:
+      operationId: probeHealth
+      summary: The status of GET /health without its body, for connectivity probes.
+      security: []
+      responses:
+        '200': { description: The database answers. }
+        default: { description: The request failed. }
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer }
@@ -191,7 +198,7 @@ components:
       additionalProperties: false
       required: [username, password]
       properties:
-        username: { type: string, minLength: 1, maxLength: 200 }
+        username: { type: string, minLength: 1, maxLength: 200, pattern: '^[^\x00]*$' }
         password: { type: string, minLength: 1, maxLength: 200 }
     Session:
       type: object
@@ -229,7 +236,7 @@ components:
         teacherCode: { type: string, nullable: true, pattern: '^[A-ZÄÖÜ]{2,4}$' }
         notifyEnabled: { type: boolean }
         quietHours: { type: boolean }
-        pushToken: { type: string, nullable: true, maxLength: 200 }
+        pushToken: { type: string, nullable: true, maxLength: 200, pattern: '^[^\x00]*$' }
     SchoolClass:
       type: object
       required: [id, label, sortOrder]
