@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import JSON5 from 'json5';
 import { z } from 'zod';
+import { decodeText } from '../importer/parse/file-content.js';
 import { schoolSchema } from './school-schema.js';
 
 function describeIssue({ path, input, message, code }) {
@@ -16,8 +15,7 @@ function describeIssue({ path, input, message, code }) {
 export async function readSchoolFile(filePath) {
   let content;
   try {
-    const bytes = await readFile(filePath);
-    content = JSON5.parse(iconv.decode(bytes, chardet.detect(bytes)));
+    content = JSON5.parse(decodeText(await readFile(filePath)));
   } catch (error) {
     throw new Error(`${filePath} cannot be read: ${error.message}`, { cause: error });
   }

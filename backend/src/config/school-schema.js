@@ -15,7 +15,8 @@ const rejectDuplicates = (getKey) => (items, context) => {
   const keys = items.map(getKey);
   keys.forEach((key, index) => {
     if (keys.indexOf(key) < index) {
-      context.addIssue({ code: 'custom', path: [index], message: 'is listed twice' });
+      const input = items[index];
+      context.addIssue({ code: 'custom', path: [index], input, message: 'is listed twice' });
     }
   });
 };

@@ -41,7 +41,8 @@ export async function importAccounts(database, credentials, { disableMissing = f
   const storedAccounts = new Map((await listAccounts(database)).map((row) => [row.username, row]));
   let accounts = credentials.map((row) => ({ ...storedAccounts.get(row.username), ...row }));
   if (!(await isAlreadyImported(database, accounts))) {
-    accounts = await pLimit(2 * availableParallelism()).map(accounts, updatePasswordHash);
+    const limit = pLimit(2 * availableParallelism());
+    accounts = await Promise.all(accounts.map((account) => limit(updatePasswordHash, account)));
   }
   const fingerprintHash = await hashPassword(computeFingerprint(accounts));
   const usernames = accounts.map(({ username }) => username);
