@@ -1,12 +1,11 @@
 import { text } from 'node:stream/consumers';
-import promptPassword from '@inquirer/password';
-import { readAccounts } from '../importer/read-accounts.js';
 import { importAccounts } from '../services/account-import.service.js';
 import { disableUser, getUserId, setPassword } from '../services/account.service.js';
 import { runWithDatabase } from './run-with-database.js';
 
 async function readNewPassword() {
   if (!process.stdin.isTTY) return (await text(process.stdin)).split(/\r?\n/)[0];
+  const { default: promptPassword } = await import('@inquirer/password');
   const password = await promptPassword({ message: 'New password:' });
   if (password !== (await promptPassword({ message: 'Repeat the password:' }))) {
     throw new Error('The two passwords differ. Nothing was changed.');
@@ -15,6 +14,7 @@ async function readNewPassword() {
 }
 
 async function runImportUsers(filePath, options) {
+  const { readAccounts } = await import('../importer/read-accounts.js');
   const credentials = await readAccounts(filePath);
   const result = await runWithDatabase((database) =>
     importAccounts(database, credentials, options),

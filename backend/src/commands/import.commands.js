@@ -1,6 +1,5 @@
 import { listImportStates } from '../db/imports.db.js';
 import { RETENTION_DAYS } from '../importer/store/retention.js';
-import { runImport } from '../services/import.service.js';
 import { runWithDatabase } from './run-with-database.js';
 
 const COUNT_LABELS = {
@@ -13,6 +12,7 @@ const COUNT_LABELS = {
 const getSourceSettingName = (name) => `${name.toUpperCase()}_SOURCE`;
 
 async function importNow(name, sourceArguments) {
+  const { runImport } = await import('../services/import.service.js');
   const { counts, warnings } = await runWithDatabase((database, settings) => {
     const sources = sourceArguments.length > 0 ? sourceArguments : settings.sources[name];
     if (sources.length === 0) {

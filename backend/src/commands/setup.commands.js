@@ -1,4 +1,3 @@
-import { readSchoolFile } from '../config/school-file.js';
 import { applyMigrations } from '../db/migrations.db.js';
 import { saveSchool } from '../db/school.db.js';
 import { runWithDatabase } from './run-with-database.js';
@@ -9,6 +8,7 @@ async function migrateDatabase() {
 }
 
 async function configureSchool(filePath) {
+  const { readSchoolFile } = await import('../config/school-file.js');
   const school = await readSchoolFile(filePath);
   await runWithDatabase((database) => saveSchool(database, school));
   console.log(
