@@ -11,8 +11,12 @@ const ALLERGEN_WORD = new RegExp(
   'i',
 );
 const NEGATION = /(?<!\p{L})\p{L}{1,20}[- ]?(frei\p{L}*|free)|\b(ohne|without) \p{L}+/giu;
-const OTHER_NOTE =
-  /veg(an|etari|gie)|fleisch|\b(rind|schwein|geflügel|lamm|pute|huhn|wild)|ampel|klima|\b(bio|msc|asc|co2|regional|halal|k?cal|kj)\b|beilage|sauce|soße|frei\b|free\b|^ohne /i;
+// Notes about diet, meat, origin, nutrition and side dishes.
+const OTHER_NOTE = new RegExp(
+  'veg(an|etari|gie)|fleisch|\\b(rind|schwein|geflügel|lamm|pute|huhn|wild)|ampel|klima|' +
+    '\\b(bio|msc|asc|co2|regional|halal|k?cal|kj)\\b|beilage|sauce|soße|frei\\b|free\\b|^ohne ',
+  'i',
+);
 const MAX_UNKNOWN_NOTE_WORD_COUNT = 4;
 
 /** Splits "ACDG", but not words such as "BIO" or "MSC". */
@@ -77,9 +81,8 @@ function readNote(note) {
 export function listAllergens({ name, notes, allergens }) {
   const { codes, remainder } = extractCodes(name);
   const wordsInName = [...remainder.matchAll(BRACKETS)]
-    .map(([, content]) => content)
-    .filter((content) => namesAllergen(content) || /(^|, ?)[A-R]\d?(,|$)/.test(content))
-    .flatMap((content) => splitList(content.replace(ALLERGEN_LABEL, '')));
+    .flatMap(([, content]) => splitList(content.replace(ALLERGEN_LABEL, '')))
+    .filter((item) => namesAllergen(item) || /^[A-R]\d?$/.test(item));
   const listed = splitList(allergens.replace(/^[([]([^()[\]]*)[)\]]$/, '$1'));
   const items = [...codes, ...wordsInName, ...notes.flatMap(readNote), ...listed];
   return [...new Set(items)].filter((item) => item !== '' && !isDietCode(item));

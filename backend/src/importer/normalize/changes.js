@@ -1,5 +1,10 @@
 const NO_CHANGE = { current: '', previous: '', isRemoved: false, isChanged: null, marker: '' };
 
+/** Returns a cell's text, also when it is struck through, or '' for a missing cell. */
+export function getCellText(cell) {
+  return cell ? cell.text || cell.struckText : '';
+}
+
 function isPlaceholder(text) {
   return /^([-–—]+|\+|\?+)$/.test(text);
 }
@@ -21,7 +26,7 @@ function splitNotation({ text, struckText }) {
  * the change. `marker` is the placeholder that stands for `current`: "---", "+" or "???".
  * `isChanged` is null when the cell does not tell.
  */
-export function splitChange(cell) {
+function splitChange(cell) {
   if (!cell) return NO_CHANGE;
   const [current, previous] = splitNotation(cell).map((text) => text.trim());
   const marker = isPlaceholder(current) ? current : '';

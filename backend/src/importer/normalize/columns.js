@@ -7,7 +7,8 @@ const PLAN_FIELDS = createLookup({
   ...DATE_HEADERS,
   period:
     'Stunde|Stunden|Std|Stu|St|Pos|Position|UE|Block|Lernzeit|Klasse Stunde|Unterrichtsstunde|' +
-    'Period|Periods|Lesson|Hour',
+    'Stunde von|Period|Periods|Lesson|Hour|Period from',
+  lastPeriod: 'bis|Stunde bis|Period to',
   classes:
     'Klasse|Klassen|Kl|Kla|Klasse Jgst|Klassen Jgst|Klasse Kurs|betr. Klassen|Jahrgang|Class|Classes',
   course: 'Kurs|Course',
@@ -40,10 +41,12 @@ const PLAN_FIELDS = createLookup({
 });
 
 // Words that turn a header such as "Fach" into the value before or after the change.
-const ORIGINAL_PREFIX =
-  /^(statt|original|planmiges|planmiger|geplantes|altes|alter|abwesender|fehlender|old|absent)/;
-const ORIGINAL_SUFFIX = /(alt|nachplan|nplan|original)$/;
-const NEW_PREFIX = /^(vertretungs|substitute|nes|ner|new|v)/;
+const toKeyPattern = (words) => `(${words.split('|').map(toLookupKey).join('|')})`;
+const ORIGINAL_AFFIX = new RegExp(
+  `^${toKeyPattern('statt|original|planmäßiges|planmäßiger|geplantes|altes|alter|abwesender|fehlender|old|absent')}|` +
+    `${toKeyPattern('alt|nach Plan|n. Plan|original')}$`,
+);
+const NEW_AFFIX = new RegExp(`^${toKeyPattern('Vertretungs|neues|neuer|substitute|new|V')}|neu$`);
 const CHANGED_FIELDS = {
   classes: { original: 'originalClasses', new: 'classes' },
   subject: { original: 'originalSubject', new: 'newSubject' },
@@ -82,13 +85,12 @@ export function findPlanField(header) {
   const findChangedFields = (affix) => CHANGED_FIELDS[PLAN_FIELDS.get(key.replace(affix, ''))];
   const field = PLAN_FIELDS.get(key);
   if (field) return (/^\(.*\)$/.test(header) && CHANGED_FIELDS[field]?.original) || field;
-  return (
-    findChangedFields(ORIGINAL_PREFIX)?.original ??
-    findChangedFields(ORIGINAL_SUFFIX)?.original ??
-    findChangedFields(NEW_PREFIX)?.new ??
-    findChangedFields(/neu$/)?.new ??
-    null
-  );
+  return findChangedFields(ORIGINAL_AFFIX)?.original ?? findChangedFields(NEW_AFFIX)?.new ?? null;
+}
+
+/** Whether `fields` are those of a plan's header row. */
+export function isPlanHeader(fields) {
+  return fields.includes('period') && fields.filter(Boolean).length >= 3;
 }
 
 export function findMenuField(header) {

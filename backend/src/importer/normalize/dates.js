@@ -1,4 +1,5 @@
 import { ImportError, quoteValue } from '../import-error.js';
+import { LIMITS } from '../limits.js';
 
 // All arithmetic is on UTC midnights, so no result depends on the process's time zone.
 const DAY_MS = 86_400_000;
@@ -31,6 +32,7 @@ const DATE_PATTERNS = [
   '(?<year>20\\d\\d)(?<month>\\d\\d)(?<day>\\d\\d)',
 ].map((pattern) => new RegExp(`(?<!\\d)${pattern}(?!\\d)`, 'i'));
 
+const MAX_DATE_CELL_LENGTH = 60;
 // What a date cell may hold besides the date: a weekday and a time of day.
 const DATE_CELL_REMAINDER = new RegExp(
   `^[ ,]*(?:\\(?(?:${WEEKDAY_NAMES.join('|')})\\)?)?[ ,.]*(?:den)? *` +
@@ -77,7 +79,7 @@ function inferYear(month, day, weekday, referenceDate) {
   return candidates[0] ?? null;
 }
 
-function getMonthAndDay(match) {
+function getMonthAndDay(match, location) {
   const { first, second, month, day } = match.groups;
   if (!first) {
     const monthNumber = MONTH_PATTERNS.findIndex((pattern) => pattern.test(month)) + 1;
@@ -86,7 +88,7 @@ function getMonthAndDay(match) {
   const [smaller, larger] = [Number(first), Number(second)].sort((left, right) => left - right);
   if (larger <= 12 && smaller !== larger) {
     throw new ImportError(
-      `the order of day and month in ${quoteValue(match[0])} is ambiguous; ` +
+      `${location}: the order of day and month in ${quoteValue(match[0])} is ambiguous; ` +
         'write dates as DD.MM.YYYY or YYYY-MM-DD',
     );
   }
@@ -94,12 +96,13 @@ function getMonthAndDay(match) {
 }
 
 function matchDate(text) {
-  const matches = DATE_PATTERNS.map((pattern) => pattern.exec(text)).filter(Boolean);
+  const start = text.slice(0, LIMITS.cellLength);
+  const matches = DATE_PATTERNS.map((pattern) => pattern.exec(start)).filter(Boolean);
   return matches.sort((left, right) => left.index - right.index)[0];
 }
 
-function convertMatch(match, weekday, referenceDate) {
-  const [month, day] = getMonthAndDay(match);
+function convertMatch(match, { weekday = null, referenceDate, location }) {
+  const [month, day] = getMonthAndDay(match, location);
   const { year } = match.groups;
   if (!year) return inferYear(month, day, weekday, referenceDate);
   return createDate(Number(year.padStart(4, '20')), month, day);
@@ -111,17 +114,19 @@ function convertMatch(match, weekday, referenceDate) {
  */
 export function findDate(title, referenceDate) {
   const match = matchDate(title);
-  return match ? convertMatch(match, findWeekday(title), referenceDate) : null;
+  if (!match) return null;
+  return convertMatch(match, { weekday: findWeekday(title), referenceDate, location: 'title' });
 }
 
 /**
  * Converts a date cell to YYYY-MM-DD, or null. A missing year is the one closest to
- * `referenceDate`. Throws an ImportError for an ambiguous date such as 01/02/2027.
+ * `referenceDate`. An ambiguous date such as 01/02/2027 throws an ImportError that names `location`.
  */
-export function parseDate(text, referenceDate) {
+export function parseDate(text, referenceDate, location) {
   const isExcelSerial = /^[45]\d{4}$/.test(text);
   if (isExcelSerial) return formatDate(EXCEL_EPOCH_MS + Number(text) * DAY_MS);
   const match = matchDate(text);
-  if (!match || !DATE_CELL_REMAINDER.test(text.replace(match[0], ''))) return null;
-  return convertMatch(match, null, referenceDate);
+  if (!match || text.length > MAX_DATE_CELL_LENGTH) return null;
+  if (!DATE_CELL_REMAINDER.test(text.replace(match[0], ''))) return null;
+  return convertMatch(match, { referenceDate, location });
 }

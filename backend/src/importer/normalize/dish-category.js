@@ -13,15 +13,23 @@ const ANIMAL = new RegExp(
     'geflügel|\\benten?(?!t)|\\bgans\\b|gänse|\\bwild(?!reis|kräuter|e)|hirsch|\\breh|kaninchen|' +
     'schinken|speck|salami|kass?e?ler|leber|gelatine|fisch|lachs|forelle|hering|matjes|scholle|' +
     'kabeljau|dorsch|hoki|pangasius|barsch|zander|makrele|sardelle|sardine|garnele|krabbe|shrimp|' +
+    'lyoner|chorizo|cabanossi|sucuk|ochse|haxe|rippchen|(?<!d)ente\\b|karpfen|dorade|tilapia|surimi|' +
     'scampi|muschel|calamar|meeresfr|tonno|carne\\b|pollo|prosciutto|meat|beef|pork|chicken|turkey|' +
     '\\blamb|\\bveal|duck|\\bham\\b|bacon|fish|salmon|tuna|\\bcod\\b|prawn',
   'i',
 );
 // Dishes that are meat unless a plant word comes just before: "Gemüseschnitzel", "vegane Wurst".
-const MEAT_DISH =
-  /wurst|würst|wiener|schnitzel|gulasch|gyros|döner|kebab|bologn|carbonara|frikadelle|b(o?u)lette|klops|hack(?!te)|geschnetzelt|braten\b|roulade|steak|kotelett|nugget|burger\b|cevapcici|köttbullar|frikassee|cordon|hot ?dog|sausage/gi;
-const PLANT_PREFIX =
-  /(veg|gemüse|soja|tofu|seitan|linsen|bohnen|erbsen|grünkern|sellerie|kartoffel|kohlrabi|blumenkohl|pilz|käse|falafel|hirse|dinkel|hafer|getreide|quorn|soy|bean|lentil)\S*[ -]?\S*$/i;
+const MEAT_DISH = new RegExp(
+  'wurst|würst|wiener|schnitzel|gulasch|gyros|döner|kebab|bologn|carbonara|frikadelle|bo?ulette|' +
+    'klops|hack(?!te)|geschnetzelt|(?<!ge)braten\\b|roulade|steak|kotelett|nugget|cevapcici|' +
+    '(\\b|ham|cheese)burger\\b|köttbullar|frikassee|cordon|hot ?dog|sausage|drumstick|wings',
+  'gi',
+);
+const PLANT_PREFIX = new RegExp(
+  '(veg|gemüse|soja|tofu|seitan|linsen|bohnen|erbsen|grünkern|sellerie|kartoffel|kohlrabi|' +
+    'blumenkohl|pilz|falafel|hirse|dinkel|hafer|getreide|quorn|soy|bean|lentil)[^ ]*( [^ ]*)?$',
+  'i',
+);
 const NOT_MEAT =
   /fleisch(los|frei|ersatz|tomate)|fruchtfleisch|(ohne|kein) \S*fleisch|sin carne|meat-?(free|less)|tamarind|rinde\b/gi;
 
@@ -31,7 +39,7 @@ function namesMeat(text) {
   return [...meatText.matchAll(MEAT_DISH)].some(({ index }) => {
     const component = meatText
       .slice(Math.max(0, index - 40), index)
-      .split(/,| mit | und | an /)
+      .split(/[,&]| (?:mit|und|an|with|and) /)
       .at(-1);
     return !PLANT_PREFIX.test(component);
   });

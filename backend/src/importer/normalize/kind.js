@@ -30,7 +30,7 @@ const EXAM = /(?<!\p{L})(klausur|prüfung|exam)(?!\p{L})/iu;
 const MOVE =
   /verlegt (von|nach)|verschoben|vorgezogen|\b(stunden)?tausch|^statt .{0,30}\bSt(d|unde)?\b/i;
 
-/** Returns the kind that a label names, 'unsupervised', 'inferred', 'unknown', or null for none. */
+/** Returns a key of KINDS_BY_LABEL, 'movedAway', 'movedHere', 'unknown', or null for no label. */
 export function classifyLabel(label) {
   if (!/\p{L}/u.test(label) || /^(->|→)/.test(label)) return null;
   // DaVinci: the lesson has left this period ("Auf …") or has come to it ("Von …").
@@ -72,7 +72,7 @@ function inferKind(lesson) {
 
 /**
  * Returns the kind of a row. `labelClass` is the result of classifyLabel for its kind cell;
- * `subject`, `teacher` and `room` are results of splitChange.
+ * `subject`, `teacher` and `room` are results of combineChange.
  */
 export function normalizeKind(labelClass, lesson) {
   switch (labelClass) {

@@ -6,19 +6,10 @@ import { normalizeDish } from './dish.js';
 const CLOSED =
   /^((mensa|cafeteria|kantine|heute) )*(geschlossen|closed|kein (mittag)?essen)[.!]?$/i;
 
-function readDate({ dateText, location }, today) {
-  try {
-    return parseDate(dateText, today);
-  } catch (error) {
-    if (!(error instanceof ImportError)) throw error;
-    throw new ImportError(`${location}: ${error.message}`);
-  }
-}
-
 /** Returns `{ date, dish }`, with a null dish for a closed day, or `{ problem }`. */
 function readRow(row, today) {
   if (row.problem) return { problem: row.problem };
-  const date = readDate(row, today);
+  const date = parseDate(row.dateText, today, row.location);
   if (!date) return { problem: `the date ${quoteValue(row.dateText)} cannot be read` };
   if (row.isClosed || CLOSED.test(row.name)) return { date, dish: null };
   const texts = [row.name, row.category, row.allergens, ...row.notes];

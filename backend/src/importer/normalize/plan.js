@@ -1,10 +1,12 @@
 import { ImportError, quoteValue } from '../import-error.js';
 import { LIMITS, limitWarnings } from '../limits.js';
 import { normalizeAnnouncement } from './announcements.js';
+import { getCellText } from './changes.js';
 import { ClassNormalizer } from './classes.js';
 import { getDateInWeek } from './dates.js';
 import { parsePeriods } from './periods.js';
 import { normalizeSubstitution } from './substitution.js';
+import { joinDistinct } from './text.js';
 
 function compareStrings(left, right) {
   return Number(left > right) - Number(left < right);
@@ -18,7 +20,7 @@ function readRow(row, classNormalizer) {
   if (Object.values(cells).some(isTooLong)) {
     return { problem: `a cell is longer than ${LIMITS.cellLength} characters` };
   }
-  const periodText = cells.period?.text || cells.period?.struckText || '';
+  const periodText = joinDistinct([getCellText(cells.period), getCellText(cells.lastPeriod)], '-');
   // People write a double lesson as "3/4"; timetabling programs mean the break.
   const isSlashRange =
     row.format === 'sheet' && Boolean(cells.classes?.text && cells.subject?.text);
@@ -37,7 +39,7 @@ function readPage(page, classNormalizer) {
     else problems.push(`${row.location}: ${problem}`);
   }
   // Importing such a page would withdraw every entry of its days.
-  if (problems.length > 0 && substitutions.length === 0) {
+  if (problems.length > 1 && substitutions.length === 0) {
     throw new ImportError(`${page.name}: no row can be read; ${problems[0]}`);
   }
   const warnings = [...page.warnings, ...problems.map((problem) => `${problem}; row skipped`)];

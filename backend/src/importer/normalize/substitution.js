@@ -1,4 +1,4 @@
-import { combineChange } from './changes.js';
+import { combineChange, getCellText } from './changes.js';
 import { splitIndiwareNote } from './indiware-note.js';
 import { classifyLabel, normalizeKind } from './kind.js';
 import { normalizeTeachers } from './teachers.js';
@@ -7,14 +7,10 @@ import { joinDistinct } from './text.js';
 // Some plans write the kind into the substitute's cell. "Frei" alone may be a surname.
 const LABEL_IN_TEACHER_CELL = /^(\*.+|entfall|ausfall|entfällt|fällt aus)$/i;
 
-function getText(cell) {
-  return cell ? cell.text || cell.struckText : '';
-}
-
 function readClassIds({ cells, heading }, classNormalizer) {
   if (!cells.classes && !cells.originalClasses) return classNormalizer.normalizeHeading(heading);
   const { text = '', struckText = '' } = cells.classes ?? {};
-  const candidates = [text.replace(/^[?→]/, ''), struckText, getText(cells.originalClasses)];
+  const candidates = [text.replace(/^[?→]/, ''), struckText, getCellText(cells.originalClasses)];
   return (
     candidates.map((cell) => classNormalizer.normalizeCell(cell)).find((ids) => ids.length) ?? []
   );
@@ -31,14 +27,14 @@ function readTeacherCell({ cells, heading }, classIds, classNormalizer) {
 function readLesson({ cells, format }, teacherCell) {
   const hasLabelAsTeacher = LABEL_IN_TEACHER_CELL.test(teacherCell?.text ?? '');
   const lesson = {
-    label: getText(cells.kind) || (hasLabelAsTeacher ? teacherCell.text.replace('*', '') : ''),
+    label: getCellText(cells.kind) || (hasLabelAsTeacher ? teacherCell.text.replace('*', '') : ''),
     subject: combineChange(cells.subject, cells.originalSubject),
     teacher: combineChange(hasLabelAsTeacher ? undefined : teacherCell, cells.originalTeacher),
     room: combineChange(cells.room, cells.originalRoom),
-    note: getText(cells.note),
-    movedFrom: getText(cells.movedFrom),
-    movedTo: getText(cells.movedTo),
-    hasCancelledFlag: /^(x|ja|yes|true|wahr|1|entfall)$/i.test(getText(cells.cancelled)),
+    note: getCellText(cells.note),
+    movedFrom: getCellText(cells.movedFrom),
+    movedTo: getCellText(cells.movedTo),
+    hasCancelledFlag: /^(x|ja|yes|true|wahr|1|entfall)$/i.test(getCellText(cells.cancelled)),
   };
 
   const mayBeIndiware = ['indiware', 'sheet'].includes(format) && !cells.originalTeacher;

@@ -1,12 +1,11 @@
-import { ImportError } from '../import-error.js';
 import { findDate } from '../normalize/dates.js';
-import { isPlanHeader, readPlanTable } from './html-plan-table.js';
+import { isHeaderRow, readPlanTable } from './html-plan-table.js';
 import { assignDates, createDay, createPage, fillFromRowAbove } from './plan-page.js';
 import { hasClass } from './scan-html.js';
 
 function isPlanTable(block) {
   if (block.name !== 'table') return false;
-  return hasClass(block, 'list-table') || block.rows.slice(0, 2).some(isPlanHeader);
+  return hasClass(block, 'list-table') || block.rows.slice(0, 2).some(isHeaderRow);
 }
 
 function isCaption(block) {
@@ -18,13 +17,7 @@ export function isDavinciHtml({ blocks }) {
 }
 
 /** Reads a DaVinci page. The heading above a table names its day or, with a date column, its class. */
-export function parseDavinciHtml({ blocks, hasEndTag }, today) {
-  if (
-    !hasEndTag &&
-    !isPlanTable(blocks.findLast((block) => isPlanTable(block) || isCaption(block)))
-  ) {
-    throw new ImportError('the page is cut off before its table');
-  }
+export function parseDavinciHtml({ blocks }, today) {
   const page = createPage();
   let day = null;
   let heading = '';

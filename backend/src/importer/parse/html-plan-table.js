@@ -1,6 +1,6 @@
 import { ImportError, quoteValue } from '../import-error.js';
 import { assertRowCount, LIMITS } from '../limits.js';
-import { findPlanField, resolvePlanFields } from '../normalize/columns.js';
+import { findPlanField, isPlanHeader, resolvePlanFields } from '../normalize/columns.js';
 import { assignCells, createCell } from './plan-page.js';
 import { getCellLines, hasClass } from './scan-html.js';
 import { describeUnknownColumns } from './sheet-table.js';
@@ -22,9 +22,8 @@ function expandColumnSpans(cells) {
 }
 
 /** Whether `cells` are column headers. Some exports write them as <td>. */
-export function isPlanHeader(cells) {
-  const fields = cells.slice(0, LIMITS.columnCount).map((cell) => findPlanField(cell.text));
-  return fields.includes('period') && fields.filter(Boolean).length >= 3;
+export function isHeaderRow(cells) {
+  return isPlanHeader(cells.slice(0, LIMITS.columnCount).map((cell) => findPlanField(cell.text)));
 }
 
 // A header may be split over two rows: "Ver-" above "treter", or "statt" above "Fach".
@@ -74,7 +73,7 @@ export function readPlanTable(table, { format, tableName, heading = '' }) {
         const prefix = /[\p{L}\d]/u.test(groupHeading) ? `${groupHeading}: ` : '';
         result.messages.push(prefix + getCellLines(cell));
       }
-    } else if (cells.every((cell) => cell.name === 'th') || (!fields && isPlanHeader(cells))) {
+    } else if (cells.every((cell) => cell.name === 'th') || (!fields && isHeaderRow(cells))) {
       headerRows.push(cells);
     } else {
       if (headerRows.length > 0) {

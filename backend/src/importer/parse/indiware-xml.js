@@ -1,5 +1,5 @@
 import { ImportError, quoteValue } from '../import-error.js';
-import { assertRowCount, LIMITS } from '../limits.js';
+import { assertRowCount } from '../limits.js';
 import { findDate } from '../normalize/dates.js';
 import { cleanText } from '../normalize/text.js';
 import { createCell, createDay, createPage } from './plan-page.js';
@@ -44,7 +44,7 @@ function readEntryCells(entry, marksChanges) {
 }
 
 function readDay(head, today) {
-  const title = getChildText(head, 'titel').slice(0, LIMITS.cellLength);
+  const title = getChildText(head, 'titel');
   const date = findDate(title, today);
   if (!date) throw new ImportError(`the title ${quoteValue(title)} holds no date`);
   return createDay(date, title);

@@ -1,5 +1,4 @@
 import { ImportError, quoteValue } from '../import-error.js';
-import { LIMITS } from '../limits.js';
 import { findMenuField } from '../normalize/columns.js';
 import { findDate, findWeekday, getDateInWeek } from '../normalize/dates.js';
 import { describeUnknownColumns, formatCell, readSheetTables } from './sheet-table.js';
@@ -56,14 +55,17 @@ function readDish(texts, { index, category, details }) {
 function resolveWeekday(dateText, titles, location, today) {
   const weekday = /\d/.test(dateText) ? null : findWeekday(dateText);
   if (weekday === null) return dateText;
-  const titleDate = titles
-    .map((title) => findDate(title.slice(0, LIMITS.cellLength), today))
-    .find(Boolean);
+  const titleDate = titles.map((title) => findDate(title, today)).find(Boolean);
   if (titleDate) return getDateInWeek(titleDate, weekday);
   throw new ImportError(
     `${location}: ${quoteValue(dateText)} is a weekday without a date; ` +
       'add a Date column or a date of that week above the header',
   );
+}
+
+// A dash stands for "nothing today".
+function isFilled(text) {
+  return /[^-–—]/.test(text);
 }
 
 function readRows(table, today) {
@@ -76,8 +78,11 @@ function readRows(table, today) {
     // An empty date repeats the row above, as in merged cells.
     if (texts[dateIndex]) dateText = resolveWeekday(texts[dateIndex], titles, location, today);
     return dishColumns
-      .filter(({ index }) => texts[index] !== '' && !/^[-–—]+$/.test(texts[index]))
-      .map((column) => ({ location, problem, dateText, ...readDish(texts, column) }));
+      .map((column) => ({ location, problem, dateText, ...readDish(texts, column) }))
+      .filter(
+        (row) =>
+          isFilled(row.name) || (dishColumns.length === 1 && isFilled(row.price + row.allergens)),
+      );
   });
 }
 

@@ -1,4 +1,5 @@
-import { ImportError, quoteValue } from '../import-error.js';
+import { quoteValue } from '../import-error.js';
+import { getCellText } from '../normalize/changes.js';
 import { parseDate } from '../normalize/dates.js';
 import { joinDistinct } from '../normalize/text.js';
 
@@ -53,7 +54,7 @@ export function assignCells(fields, cells) {
     const earlierCell = cellsByField[field];
     if (field === 'note' && earlierCell) {
       cellsByField.note = createCell(joinDistinct([earlierCell.text, cell.text], '; '));
-    } else if (!earlierCell?.text && !earlierCell?.struckText) {
+    } else if (getCellText(earlierCell) === '') {
       cellsByField[field] = cell;
     }
   }
@@ -61,9 +62,8 @@ export function assignCells(fields, cells) {
 }
 
 /** Returns the text of a row's date cell. A "Tag" column may hold a date or only a weekday. */
-export function getDateText({ cells }) {
-  const dateText = cells.date?.text || cells.date?.struckText;
-  return dateText || (/\d/.test(cells.day?.text ?? '') ? cells.day.text : '');
+function getDateText({ cells }) {
+  return getCellText(cells.date) || (/\d/.test(cells.day?.text ?? '') ? cells.day.text : '');
 }
 
 /** Sets `date` on each row, from its date cell or else `defaultDate`, or sets `problem`. */
@@ -71,11 +71,8 @@ export function assignDates(rows, defaultDate, today) {
   const datesByText = new Map([['', defaultDate]]);
   for (const row of rows) {
     const text = getDateText(row);
-    try {
-      if (!datesByText.has(text)) datesByText.set(text, parseDate(text, defaultDate ?? today));
-    } catch (error) {
-      if (!(error instanceof ImportError)) throw error;
-      throw new ImportError(`${row.location}: ${error.message}`);
+    if (!datesByText.has(text)) {
+      datesByText.set(text, parseDate(text, defaultDate ?? today, row.location));
     }
     row.date = datesByText.get(text);
     if (!row.date) row.problem ??= `the date ${quoteValue(text)} cannot be read`;

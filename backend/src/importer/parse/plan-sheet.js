@@ -1,6 +1,5 @@
 import { ImportError } from '../import-error.js';
-import { LIMITS } from '../limits.js';
-import { findPlanField, resolvePlanFields } from '../normalize/columns.js';
+import { findPlanField, isPlanHeader, resolvePlanFields } from '../normalize/columns.js';
 import { findDate } from '../normalize/dates.js';
 import {
   assignCells,
@@ -14,7 +13,7 @@ import { describeUnknownColumns, formatCell, readSheetTables } from './sheet-tab
 
 const LAYOUT = {
   findField: findPlanField,
-  isHeader: (fields) => fields.includes('period') && fields.filter(Boolean).length >= 3,
+  isHeader: isPlanHeader,
   requiredColumns: 'the columns of a plan, such as Date, Period and Class (Datum, Stunde, Klasse)',
 };
 
@@ -38,9 +37,7 @@ function findTitleDate({ titles, fields }, rows, today) {
   if (fields.includes('date') || rows.some(({ cells }) => /\d/.test(cells.day?.text ?? ''))) {
     return undefined;
   }
-  const dates = new Set(
-    titles.map((title) => findDate(title.slice(0, LIMITS.cellLength), today)).filter(Boolean),
-  );
+  const dates = new Set(titles.map((title) => findDate(title, today)).filter(Boolean));
   const weekdays = new Set(rows.map(({ cells }) => cells.day?.text).filter(Boolean));
   if (dates.size === 1 && weekdays.size <= 1) return [...dates][0];
   throw new ImportError('the sheet needs a Date (Datum) column, or one date above its header');

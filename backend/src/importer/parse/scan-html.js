@@ -24,7 +24,7 @@ class HtmlScanner {
   blocks = [];
   linkElements = [];
   openTables = [];
-  hasEndTag = false;
+  isDocumentOpen = false;
   #openListClasses = [];
   #table = null;
   #heading = null;
@@ -36,6 +36,7 @@ class HtmlScanner {
     if (name === 'td' || name === 'th') this.#openCell(name, className, attributes.colspan);
     else if (name === 'tr') this.#openRow();
     else if (name === 'table') this.#openTable(className);
+    else if (name === 'body' || name === 'html') this.isDocumentOpen = true;
     else if (STRIKE_TAGS.has(name)) this.#isStruck = true;
     else if (HIDDEN_TAGS.has(name)) this.#isHidden = true;
     else if (name === 'ul' || name === 'select')
@@ -55,7 +56,7 @@ class HtmlScanner {
     else if (STRIKE_TAGS.has(name)) this.#isStruck = false;
     else if (HIDDEN_TAGS.has(name)) this.#isHidden = false;
     else if (name === 'ul' || name === 'select') this.#openListClasses.pop();
-    else if (name === 'body' || name === 'html') this.hasEndTag = true;
+    else if (name === 'body' || name === 'html') this.isDocumentOpen = false;
     else if (name === this.#heading?.name) this.#heading = null;
   }
 
@@ -129,21 +130,20 @@ class HtmlScanner {
  *   cells, and headings `{ name, className, index, text, parentTable }`. `index` is the offset in
  *   `html` of a table's end or a heading's start.
  * - `linkElements`: `{ name, attributes, listNames }`, with the names or classes of enclosing lists.
- * - `hasEndTag`: whether </body> or </html> was seen.
+ *
+ * Throws an ImportError when the page is cut off.
  */
 export function scanHtml(html) {
   const scanner = new HtmlScanner();
   tokenizeMarkup(html, scanner);
-  const { blocks, linkElements, openTables, hasEndTag } = scanner;
-  // A page template may leave its own layout table open; only a missing end proves a cut.
-  if (
-    openTables.length > 0 &&
-    (!hasEndTag || openTables.some((table) => /list|subst/i.test(table.className)))
-  ) {
+  const { blocks, linkElements, openTables, isDocumentOpen } = scanner;
+  // A page template may leave its own layout table open, but a plan table always ends.
+  if (openTables.some((table) => /list|subst/i.test(table.className))) {
     throw new ImportError('a table is cut off');
   }
+  if (isDocumentOpen) throw new ImportError('the page is cut off before </body>');
   for (const block of blocks) {
     if (block.name !== 'table') block.text = cleanText(block.text).slice(0, LIMITS.cellLength);
   }
-  return { blocks, linkElements, hasEndTag };
+  return { blocks, linkElements };
 }

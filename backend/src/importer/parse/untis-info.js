@@ -22,7 +22,7 @@ export function isUntisInfo({ blocks }) {
 }
 
 /** Reads an Untis Info page: one week of one class or of all classes. */
-export function parseUntisInfo({ blocks, hasEndTag }, today) {
+export function parseUntisInfo({ blocks }, today) {
   const page = createPage();
   let classHeading = '';
   let weekTitle = '';
@@ -45,7 +45,5 @@ export function parseUntisInfo({ blocks, hasEndTag }, today) {
       weekTitle = block.text;
     }
   }
-  if (day && !hasEndTag)
-    throw new ImportError(`the page is cut off before the table of ${day.date}`);
   return page;
 }

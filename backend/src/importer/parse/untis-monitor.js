@@ -16,8 +16,6 @@ function readTitle(title, headHtml, today) {
   const [, pageNumber = 1, pageCount = 1] = /(?:Seite|Page) (\d+) ?\/ ?(\d+)/i.exec(title) ?? [];
   return {
     ...createDay(date, title),
-    // A day without a table is released only by its table or by the end of the document.
-    isReleased: null,
     pageNumber: Number(pageNumber),
     pageCount: Number(pageCount),
     // Customised templates move the timestamp anywhere above the title, even into a comment.
@@ -26,7 +24,7 @@ function readTitle(title, headHtml, today) {
 }
 
 /** Reads Untis monitor pages. One file may hold several pages and days. */
-export function parseUntisMonitor({ blocks, hasEndTag }, html, today) {
+export function parseUntisMonitor({ blocks }, html, today) {
   const page = createPage();
   let headStartIndex = 0;
   for (const block of blocks) {
@@ -41,12 +39,6 @@ export function parseUntisMonitor({ blocks, hasEndTag }, html, today) {
     } else if (block.name === 'table' && hasClass(block, 'info') && day) {
       day.messages.push(...readMessageTable(block));
     }
-  }
-  for (const day of page.days) {
-    if (day.isReleased === null && !hasEndTag) {
-      throw new ImportError(`the page is cut off before the table of ${day.date}`);
-    }
-    day.isReleased ??= true;
   }
   return page;
 }

@@ -1,9 +1,10 @@
+import { getCellText } from '../normalize/changes.js';
 import { readPlanTable } from './html-plan-table.js';
 import { assignDates, createCell } from './plan-page.js';
 import { getCellLines } from './scan-html.js';
 
 function isContinuation({ cells, problem }) {
-  const hasText = (field) => Boolean(cells[field]?.text || cells[field]?.struckText);
+  const hasText = (field) => getCellText(cells[field]) !== '';
   const isOwnEntry = hasText('classes') && (hasText('kind') || hasText('subject'));
   return !problem && !hasText('period') && !isOwnEntry;
 }
