@@ -1,0 +1,3 @@
+const createExpoConfig = require('freistunde-mobile/create-expo-config');
+
+module.exports = createExpoConfig('../mobile/assets');

@@ -1,0 +1,3 @@
+const createExpoConfig = require('./create-expo-config');
+
+module.exports = createExpoConfig('./assets');

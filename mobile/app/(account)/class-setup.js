@@ -1,0 +1,1 @@
+export { ClassSetupScreen as default } from '../../src/screens/class-setup/ClassSetupScreen';

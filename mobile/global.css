@@ -1,0 +1,4 @@
+@import 'tailwindcss';
+@import 'uniwind';
+@import './src/theme/colors.css';
+@import './src/theme/typography.css';

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '../hooks/use-page-title';
+import { useTranslation } from '../hooks/use-translation';
+import { HeaderButton } from './HeaderButton';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+
+/** The width and padding of a screen's content: a centred column on a wide display. */
+export const COLUMN_CLASS_NAME = 'mx-auto w-full max-w-2xl px-4';
+
+/** The background, safe area and page title of a screen. */
+export function ScreenFrame({ pageTitle, children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  usePageTitle(pageTitle);
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </View>
+  );
+}
+
+function BackButton({ fallbackRoute }) {
+  const { t } = useTranslation();
+  const goBack = () => (router.canGoBack() ? router.back() : router.replace(fallbackRoute));
+  return <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />;
+}
+
+/**
+ * A screen with the large title.
+ * @param {string} [props.backRoute] Shows a back button, which leads here when there is no history.
+ * @param {() => void} [props.onRefresh] Shows a refresh button on the website, which cannot be pulled.
+ */
+export function Screen({
+  title,
+  pageTitle = title,
+  subtitle,
+  action,
+  backRoute,
+  onRefresh,
+  children,
+}) {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame pageTitle={pageTitle}>
+      <View className={`${COLUMN_CLASS_NAME} flex-row items-center gap-2 pb-3 pt-3 wide:pt-8`}>
+        {backRoute && <BackButton fallbackRoute={backRoute} />}
+        <View className={backRoute ? 'ml-1 flex-1' : 'flex-1'}>
+          <Text
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="font-bold text-2xl tracking-[-0.6px] xs:text-3xl"
+          >
+            {title}
+          </Text>
+          {subtitle && <Text className="text-sm text-foreground-muted">{subtitle}</Text>}
+        </View>
+        {Platform.OS === 'web' && onRefresh && (
+          <HeaderButton icon="refresh" label={t('common.refresh')} onPress={onRefresh} />
+        )}
+        {action}
+      </View>
+      {children}
+    </ScreenFrame>
+  );
+}

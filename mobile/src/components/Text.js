@@ -1,0 +1,15 @@
+import { Text as NativeText } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+/** For text in a grid or bar of fixed size, which cannot grow with the system's text size. */
+export const COMPACT_FONT_SCALE = 1.2;
+
+export function Text({ className, ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={twMerge('font-normal text-md text-foreground', className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+export function getSharePath(fragment) {
+  return `/share#${fragment}`;
+}
+
+/** Returns the route of an incoming URL. The router itself drops the fragment of an app link. */
+export function getRouteOfUrl(url) {
+  const fragment = url.match(/\/share\/?#(.*)$/)?.[1];
+  return fragment === undefined ? url : getSharePath(fragment);
+}
