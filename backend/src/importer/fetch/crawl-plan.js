@@ -6,6 +6,14 @@ import { resolveLink } from './source-url.js';
 
 const PLACEHOLDER_DAY_COUNT = 7;
 const NOT_A_PLAN = 'the page holds no substitution plan; it may be an error or login page';
+const LINK_OUT_OF_SCOPE = "a link that leaves the source's origin or directory is not followed";
+
+/** Returns the page's links that stay in scope, each as a list of alternative URLs. */
+function resolveLinks(page, pageUrl, sourceUrl) {
+  return page.links
+    .map((hrefs) => hrefs.map((href) => resolveLink(href, pageUrl, sourceUrl)).filter(Boolean))
+    .filter((urls) => urls.length > 0);
+}
 
 /**
  * Loads and parses the files that `sources` name and, with `followLinks`, the pages that they link
@@ -20,29 +28,20 @@ export async function crawlPlan(sources, { today, followLinks, responseCache }) 
 
   // `mustHoldPlan` is false where an index page or a frameset may stand in for the plan.
   async function visitFile(file, sourceUrl, mustHoldPlan) {
-    const page = await prefixImportErrors(file.name, async () => {
-      const parsedPage = await parsePlanFile(file.bytes, today);
-      const isIndex = followLinks && !mustHoldPlan && parsedPage.links.length > 0;
-      if (!parsedPage.isPlan && !isIndex) throw new ImportError(NOT_A_PLAN);
-      rowCount += parsedPage.rows.length;
-      assertRowCount(rowCount);
-      return parsedPage;
-    });
+    const page = await prefixImportErrors(file.name, () => parsePlanFile(file.bytes, today));
+    const links = followLinks ? resolveLinks(page, file.url, sourceUrl) : [];
+    const isIndex = !mustHoldPlan && links.some(([url]) => url.href !== file.url.href);
+    if (!page.isPlan && !isIndex) throw new ImportError(`${file.name}: ${NOT_A_PLAN}`);
+    if (followLinks && links.length < page.links.length) page.warnings.push(LINK_OUT_OF_SCOPE);
+    rowCount += page.rows.length;
+    await prefixImportErrors(file.name, () => assertRowCount(rowCount));
     pages.push({ ...page, name: file.name, sourceDirectory: new URL('.', sourceUrl).href });
 
-    for (const hrefs of followLinks ? page.links : []) {
-      const urls = hrefs.map((href) => resolveLink(href, file.url, sourceUrl)).filter(Boolean);
-      if (urls.length === 0) {
-        const message = "a link that leaves the source's origin or directory is not followed";
-        if (!page.isPlan) throw new ImportError(`${file.name}: ${NOT_A_PLAN} (${message})`);
-        page.warnings.push(message);
-      } else if (!visitedUrls.has(urls[0].href)) {
-        visitedUrls.add(urls[0].href);
-        const [linkedFile] = await loader.loadExistingFiles(urls);
-        await visitFile(linkedFile, sourceUrl, page.isPlan);
-      } else if (!page.isPlan && urls[0].href === file.url.href) {
-        throw new ImportError(`${file.name}: ${NOT_A_PLAN}`);
-      }
+    for (const urls of links) {
+      if (visitedUrls.has(urls[0].href)) continue;
+      visitedUrls.add(urls[0].href);
+      const [linkedFile] = await loader.loadExistingFiles(urls);
+      await visitFile(linkedFile, sourceUrl, page.isPlan);
     }
   }
 

@@ -1,6 +1,8 @@
 const MAX_CLASS_ID_LENGTH = 40;
-const MAX_RANGE_LENGTH = 26;
+const HIGHEST_GRADE = 13;
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+const WHOLE_GRADE =
+  /^(?:jahrgang|stufe|jgst|jg)?\.?([a-z]?\d+)(?:\.j|\.?(?:jahrgang|jgst|jg))?\.?$/;
 const collator = new Intl.Collator('de', { numeric: true });
 
 /** "Klasse 05 A" and "5a" share the key "5a". */
@@ -9,6 +11,7 @@ function toClassKey(text) {
     .toLowerCase()
     .replace(/^(klassen?|kl\.|class) ?(?=\d)/, '')
     .replace(/(?<!\d)0+(?=\d)/g, '')
+    .replace(/[‐-―]/g, '-')
     .replaceAll(' ', '');
 }
 
@@ -19,9 +22,7 @@ function formatUnlistedClass(text) {
 }
 
 function listNumbers(first, last) {
-  const length = last - first + 1;
-  if (length < 2 || length > MAX_RANGE_LENGTH) return [];
-  return Array.from({ length }, (_, index) => first + index);
+  return Array.from({ length: Math.max(last - first + 1, 0) }, (_, index) => first + index);
 }
 
 /** Splits "5a-5c", "5a-c", "5/1-5/3", "5-7", "9-234" and "1112" into their members. */
@@ -33,7 +34,7 @@ function splitRange(key) {
     return indexes.map((index) => grade + ALPHABET[index]);
   }
   const numberRange = /^(\d+[./]|[a-z]*)(\d\d?)-\1(\d\d?)$/.exec(key);
-  if (numberRange) {
+  if (numberRange && Number(numberRange[3]) <= HIGHEST_GRADE) {
     const [, prefix, first, last] = numberRange;
     const numbers = listNumbers(Number(first), Number(last));
     if (numbers.length > 0) return numbers.map((number) => prefix + number);
@@ -85,7 +86,7 @@ export class ClassNormalizer {
   }
 
   #normalizeItem(item) {
-    const key = toClassKey(item.replace(/[‐-―]/g, '-'));
+    const key = toClassKey(item);
     if (this.#classIdsByKey.has(key)) return [this.#classIdsByKey.get(key)];
     if (key.length > MAX_CLASS_ID_LENGTH && !item.includes(' ')) return [item];
 
@@ -105,10 +106,7 @@ export class ClassNormalizer {
 
   /** Lists the classes of a whole grade: "11", "11.", "11. Jg.", "6.J", "JG11" or "Q1". */
   #listGrade(key) {
-    const grade =
-      /^(?:jahrgang|stufe|jgst|jg)?\.?([a-z]?\d+)\.?(?:jahrgang|jgst|jg|j(?<=\.j))?\.?$/.exec(
-        key,
-      )?.[1];
+    const grade = WHOLE_GRADE.exec(key)?.[1];
     if (!grade) return [];
     return [...this.#classIdsByKey.keys()].filter(
       (classKey) => /^(?:jg)?([a-z]?\d+)/.exec(classKey)?.[1] === grade,

@@ -40,13 +40,17 @@ const PLAN_FIELDS = createLookup({
     'LastMod|Reason',
 });
 
+function createAffixPattern(prefixes, suffixes) {
+  const toKeys = (words) => words.split('|').map(toLookupKey).join('|');
+  return new RegExp(`^(${toKeys(prefixes)})|(${toKeys(suffixes)})$`);
+}
+
 // Words that turn a header such as "Fach" into the value before or after the change.
-const toKeyPattern = (words) => `(${words.split('|').map(toLookupKey).join('|')})`;
-const ORIGINAL_AFFIX = new RegExp(
-  `^${toKeyPattern('statt|original|planmäßiges|planmäßiger|geplantes|altes|alter|abwesender|fehlender|old|absent')}|` +
-    `${toKeyPattern('alt|nach Plan|n. Plan|original')}$`,
+const ORIGINAL_AFFIX = createAffixPattern(
+  'statt|original|planmäßiges|planmäßiger|geplantes|altes|alter|abwesender|fehlender|old|absent',
+  'alt|nach Plan|n. Plan|original',
 );
-const NEW_AFFIX = new RegExp(`^${toKeyPattern('Vertretungs|neues|neuer|substitute|new|V')}|neu$`);
+const NEW_AFFIX = createAffixPattern('Vertretungs|neues|neuer|substitute|new|V', 'neu');
 const CHANGED_FIELDS = {
   classes: { original: 'originalClasses', new: 'classes' },
   subject: { original: 'originalSubject', new: 'newSubject' },

@@ -23,14 +23,13 @@ function assertOneTimestamp(dayPages) {
 }
 
 function describeMissingPage(dayPages) {
-  for (const { name, date, pageCount = 0 } of dayPages) {
-    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
-      if (!dayPages.some((page) => page.pageNumber === pageNumber)) {
-        return `${name}: page ${pageNumber} of ${pageCount} of ${date} is missing`;
-      }
-    }
-  }
-  return null;
+  const pageNumbers = new Set(dayPages.map((page) => page.pageNumber));
+  let missingNumber = 1;
+  while (pageNumbers.has(missingNumber)) missingNumber += 1;
+  const page = dayPages.find(({ pageCount }) => pageCount >= missingNumber);
+  return (
+    page && `${page.name}: page ${missingNumber} of ${page.pageCount} of ${page.date} is missing`
+  );
 }
 
 /** Throws when the pages of one day differ in their timestamps. Describes each missing page. */

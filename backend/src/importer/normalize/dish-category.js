@@ -26,8 +26,8 @@ const MEAT_DISH = new RegExp(
   'gi',
 );
 const PLANT_PREFIX = new RegExp(
-  '(veg|gemüse|soja|tofu|seitan|linsen|bohnen|erbsen|grünkern|sellerie|kartoffel|kohlrabi|' +
-    'blumenkohl|pilz|falafel|hirse|dinkel|hafer|getreide|quorn|soy|bean|lentil)[^ ]*( [^ ]*)?$',
+  '\\bveg\\S* ?\\S*$|(gemüse|soja|tofu|seitan|linsen|bohnen|erbsen|grünkern|sellerie|kartoffel|' +
+    'kohlrabi|blumenkohl|pilz|falafel|hirse|dinkel|hafer|getreide|quorn|soy|bean|lentil)[ -]?(brat)?$',
   'i',
 );
 const NOT_MEAT =

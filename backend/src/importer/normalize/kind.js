@@ -34,7 +34,7 @@ const MOVE =
 export function classifyLabel(label) {
   if (!/\p{L}/u.test(label) || /^(->|→)/.test(label)) return null;
   // DaVinci: the lesson has left this period ("Auf …") or has come to it ("Von …").
-  const move = /^(auf|von) .*(verschoben|getauscht)$/i.exec(label);
+  const move = /^(auf|von) .*(verschoben|getauscht)/i.exec(label);
   if (move) return move[1].toLowerCase() === 'auf' ? 'movedAway' : 'movedHere';
   return KINDS_BY_LABEL.get(toLookupKey(label)) ?? 'unknown';
 }

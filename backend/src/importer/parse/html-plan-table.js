@@ -1,5 +1,5 @@
 import { ImportError, quoteValue } from '../import-error.js';
-import { assertRowCount, LIMITS } from '../limits.js';
+import { LIMITS } from '../limits.js';
 import { findPlanField, isPlanHeader, resolvePlanFields } from '../normalize/columns.js';
 import { assignCells, createCell } from './plan-page.js';
 import { getCellLines, hasClass } from './scan-html.js';
@@ -57,7 +57,6 @@ function readRow(cells, fields) {
  * yet. `heading` applies to rows above the first group heading.
  */
 export function readPlanTable(table, { format, tableName, heading = '' }) {
-  assertRowCount(table.rows.length);
   const result = { rows: [], messages: [], isReleased: true, warnings: [] };
   let groupHeading = '';
   let headerRows = [];

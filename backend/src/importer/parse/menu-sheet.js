@@ -1,4 +1,5 @@
 import { ImportError, quoteValue } from '../import-error.js';
+import { assertRowCount } from '../limits.js';
 import { findMenuField } from '../normalize/columns.js';
 import { findDate, findWeekday, getDateInWeek } from '../normalize/dates.js';
 import { describeUnknownColumns, formatCell, readSheetTables } from './sheet-table.js';
@@ -51,12 +52,14 @@ function readDish(texts, { index, category, details }) {
   };
 }
 
+function isBareWeekday(text) {
+  return !/\d/.test(text) && findWeekday(text) !== null;
+}
+
 // A sheet that names only weekdays takes its week from a date above the header.
-function resolveWeekday(dateText, titles, location, today) {
-  const weekday = /\d/.test(dateText) ? null : findWeekday(dateText);
-  if (weekday === null) return dateText;
-  const titleDate = titles.map((title) => findDate(title, today)).find(Boolean);
-  if (titleDate) return getDateInWeek(titleDate, weekday);
+function resolveWeekday(dateText, titleDate, location) {
+  if (!isBareWeekday(dateText)) return dateText;
+  if (titleDate) return getDateInWeek(titleDate, findWeekday(dateText));
   throw new ImportError(
     `${location}: ${quoteValue(dateText)} is a weekday without a date; ` +
       'add a Date column or a date of that week above the header',
@@ -72,11 +75,16 @@ function readRows(table, today) {
   const { fields, titles } = table;
   const dishColumns = findDishColumns(table);
   const dateIndex = fields.indexOf(fields.includes('date') ? 'date' : 'day');
+  assertRowCount(table.rows.length * dishColumns.length);
+  const hasBareWeekday = table.rows.some(({ values }) =>
+    isBareWeekday(formatCell(values[dateIndex])),
+  );
+  const titleDate = hasBareWeekday && titles.map((title) => findDate(title, today)).find(Boolean);
   let dateText = '';
   return table.rows.flatMap(({ location, values, problem }) => {
     const texts = fields.map((_, index) => formatCell(values[index]));
     // An empty date repeats the row above, as in merged cells.
-    if (texts[dateIndex]) dateText = resolveWeekday(texts[dateIndex], titles, location, today);
+    if (texts[dateIndex]) dateText = resolveWeekday(texts[dateIndex], titleDate, location);
     return dishColumns
       .map((column) => ({ location, problem, dateText, ...readDish(texts, column) }))
       .filter(

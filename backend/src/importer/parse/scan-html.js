@@ -1,5 +1,5 @@
 import { ImportError } from '../import-error.js';
-import { LIMITS } from '../limits.js';
+import { assertRowCount, LIMITS } from '../limits.js';
 import { cleanText } from '../normalize/text.js';
 import { tokenizeMarkup } from './tokenize-markup.js';
 
@@ -7,6 +7,7 @@ const STRIKE_TAGS = new Set(['s', 'strike', 'del']);
 const LINE_BREAK_TAGS = new Set(['br', 'p', 'div', 'li']);
 const HIDDEN_TAGS = new Set(['script', 'style']);
 const HEADING_TAGS = new Set(['h1', 'h2', 'h3', 'caption']);
+const LIST_TAGS = new Set(['ul', 'select']);
 const LINK_TAGS = new Set(['meta', 'frame', 'iframe', 'a', 'input', 'option']);
 // Separates the lines of a cell. Line breaks in the HTML source are only whitespace.
 const LINE_SEPARATOR = '\u2028';
@@ -25,7 +26,8 @@ class HtmlScanner {
   linkElements = [];
   openTables = [];
   isDocumentOpen = false;
-  #openListClasses = [];
+  #openListNames = [];
+  #rowCount = 0;
   #table = null;
   #heading = null;
   #isStruck = false;
@@ -39,10 +41,9 @@ class HtmlScanner {
     else if (name === 'body' || name === 'html') this.isDocumentOpen = true;
     else if (STRIKE_TAGS.has(name)) this.#isStruck = true;
     else if (HIDDEN_TAGS.has(name)) this.#isHidden = true;
-    else if (name === 'ul' || name === 'select')
-      this.#openListClasses.push(attributes.name ?? className);
+    else if (LIST_TAGS.has(name)) this.#openListNames.push(attributes.name ?? className);
     else if (LINK_TAGS.has(name)) {
-      this.linkElements.push({ name, attributes, listNames: this.#openListClasses.slice(-3) });
+      this.linkElements.push({ name, attributes, listNames: this.#openListNames.slice(-3) });
     } else if (!this.#heading && this.#isHeading(name, className)) {
       this.#heading = { name, className, index, text: '', parentTable: this.#table };
       this.blocks.push(this.#heading);
@@ -55,7 +56,7 @@ class HtmlScanner {
     else if (name === 'table') this.#closeTable(index);
     else if (STRIKE_TAGS.has(name)) this.#isStruck = false;
     else if (HIDDEN_TAGS.has(name)) this.#isHidden = false;
-    else if (name === 'ul' || name === 'select') this.#openListClasses.pop();
+    else if (LIST_TAGS.has(name)) this.#openListNames.pop();
     else if (name === 'body' || name === 'html') this.isDocumentOpen = false;
     else if (name === this.#heading?.name) this.#heading = null;
   }
@@ -90,6 +91,8 @@ class HtmlScanner {
   }
 
   #openRow() {
+    this.#rowCount += 1;
+    assertRowCount(this.#rowCount);
     this.#closeCell();
     this.#table?.rows.push([]);
   }
