@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { format } from 'date-fns';
 import ejs from 'ejs';
 import express from 'express';
-import iconv from 'iconv-lite';
+import { encode } from 'iconv-lite';
 import { createChangeLog } from './change-log.js';
 import { COLUMN_HEADERS, createPlanPages } from './create-plan-pages.mjs';
 import { scheduleMenu } from './school-calendar.js';
@@ -54,7 +54,7 @@ export function createSampleSchool({ getNow = () => new Date() } = {}) {
       headers: COLUMN_HEADERS,
       updatedAt: format(updatedAt, 'dd.MM.yyyy HH:mm'),
     });
-    response.type('text/html; charset=windows-1252').send(iconv.encode(html, 'windows-1252'));
+    response.type('text/html; charset=windows-1252').send(encode(html, 'windows-1252'));
   });
 
   app.get(MENU_PATH, async (request, response) => {

@@ -3,7 +3,6 @@
  * tint for the timetable, and the `text` colour that reads on both tints.
  */
 @theme static {
-  --color-*: initial;
   --color-white: #ffffff;
   --color-primary: #2563eb;
   --color-scrim: #020617;
