@@ -8,7 +8,7 @@ function describeIssue({ path, input, message, code }) {
   const key = z.core.toDotPath(path) || 'The content';
   if (input === undefined) return `${key} is missing`;
   if (code === 'unrecognized_keys') return `${key}: ${message}`;
-  return `${key} = ${JSON.stringify(input)}: ${message}`;
+  return `${key} = ${JSON5.stringify(input, { quote: '"' })}: ${message}`;
 }
 
 /** Reads and validates school.json. Comments and trailing commas are accepted. */

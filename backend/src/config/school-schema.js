@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cleanText } from '../importer/normalize/text.js';
 import { getMonday, getSchoolTime } from '../school-time.js';
 
 function isTimeZone(timeZone) {
@@ -21,7 +22,7 @@ const rejectDuplicates = (getKey) => (items, context) => {
   });
 };
 
-const textSchema = z.string().trim().normalize('NFC').min(1, 'must not be empty');
+const textSchema = z.string().overwrite(cleanText).min(1, 'must not be empty');
 const dateSchema = z.iso.date({ error: 'must be a date such as "2027-01-11"', abort: true });
 const timeSchema = z.iso.time({
   precision: -1,

@@ -19,20 +19,21 @@ export async function insertSession(database, { tokenHash, userId, passwordHash 
 }
 
 /**
- * Returns the unexpired session of a token, or undefined. The plan's revision and import time are
- * included, so that reading a cached plan takes no second query.
+ * Returns the unexpired session, or undefined, for each token hash. The plan's revision and import
+ * time are included, so that reading a cached plan takes no second query.
  */
-export async function findSession(database, tokenHash) {
+export async function findSessions(database, tokenHashes) {
   const { rows } = await database.query({
-    name: 'find-session',
-    text: `SELECT id, user_id AS "userId",
+    name: 'find-sessions',
+    text: `SELECT id, token_hash AS "tokenHash", user_id AS "userId",
                   expires_at < ${EXPIRY} - interval '1 hour' AS "isRenewalDue",
                   (SELECT revision FROM plan_revision) AS "planRevision",
                   (SELECT succeeded_at FROM imports WHERE name = 'plan') AS "planImportedAt"
-           FROM sessions WHERE token_hash = $1 AND expires_at > now()`,
-    values: [tokenHash],
+           FROM sessions WHERE token_hash = ANY($1) AND expires_at > now()`,
+    values: [tokenHashes],
   });
-  return rows[0];
+  const sessionByTokenHash = new Map(rows.map((session) => [session.tokenHash, session]));
+  return tokenHashes.map((tokenHash) => sessionByTokenHash.get(tokenHash));
 }
 
 export async function renewSession(database, sessionId) {

@@ -48,7 +48,9 @@ export async function startPushService(database, logger) {
     }
     if (response.destroyed) return;
 
-    response.writeHead(200, STREAM_HEADERS).write(HEARTBEAT);
+    // Sent on their own, the headers are retained as one string instead of many fragments.
+    response.writeHead(200, STREAM_HEADERS).flushHeaders();
+    response.write(HEARTBEAT);
     const stream = registry.addStream({
       output: response,
       sessionId: session.id,

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { ApiError } from '../api-error.js';
-import { findSession, insertSession, renewSession } from '../db/sessions.db.js';
+import { findSessions, insertSession, renewSession } from '../db/sessions.db.js';
 import { computeDigest } from '../digest.js';
 
 export const createUnauthorizedError = () =>
@@ -16,10 +17,20 @@ export async function createSession(database, { user, passwordHash }) {
   return expiresAt && { token, expiresAt, user: { ...user, pushToken: null } };
 }
 
-/** Returns the session of `token` and extends its lifetime, with at most one write per hour. */
-export async function resumeSession(database, token) {
-  const session = token && (await findSession(database, computeDigest(token)));
-  if (!session) throw createUnauthorizedError();
-  if (session.isRenewalDue) await renewSession(database, session.id);
-  return session;
+/**
+ * Returns a function that resolves a token to its session, and extends the session's lifetime with
+ * at most one write per hour. The requests of one event loop iteration share one query.
+ */
+export function createSessionResolver(database) {
+  const loader = new DataLoader((tokenHashes) => findSessions(database, tokenHashes), {
+    cache: false,
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+  });
+
+  return async function resolveSession(token) {
+    const session = token && (await loader.load(computeDigest(token)));
+    if (!session) throw createUnauthorizedError();
+    if (session.isRenewalDue) await renewSession(database, session.id);
+    return session;
+  };
 }

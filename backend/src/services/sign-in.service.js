@@ -12,6 +12,8 @@ import { createSignInLimit } from './sign-in-limit.service.js';
 const HASH_CONCURRENCY = Math.max(1, Math.min(availableParallelism(), 4) - 1);
 /** Keeps the hashing threads busy without filling the connection pool. */
 const SIGN_IN_CONCURRENCY = 2 * HASH_CONCURRENCY;
+/** Bounds the memory of waiting requests. */
+const MAX_QUEUE_LENGTH = 20_000;
 
 export async function createSignInService(database) {
   const { countAttempt, resetAttempts } = createSignInLimit(database);
@@ -36,6 +38,9 @@ export async function createSignInService(database) {
 
   /** Queues a sign-in. It is skipped if `isAborted()` returns true when its turn comes. */
   function signIn({ username, password, address, isAborted }) {
+    if (limitSignIns.pendingCount >= MAX_QUEUE_LENGTH) {
+      throw new ApiError(503, 'sign_in_queue_full', 'Too many sign-ins are waiting.');
+    }
     return limitSignIns(() => {
       if (isAborted()) throw new ApiError(408, 'request_aborted', 'The client has disconnected.');
       return verifyAndCreateSession(normalizeUsername(username), password, address);

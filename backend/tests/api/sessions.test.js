@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { findActiveAccount } from '../../src/db/users.db.js';
 import { setPassword } from '../../src/services/account.service.js';
-import { createSession } from '../../src/services/session.service.js';
+import { createSession, createSessionResolver } from '../../src/services/session.service.js';
 import { createAccount, createApiClient, signIn, signInNewUser } from '../support/api-client.js';
 import { test } from '../support/fixtures.js';
 import { waitUntil } from '../support/wait-until.js';
@@ -33,6 +33,17 @@ test('signing out ends only that session', async ({ server, database }) => {
   await phone.post('/auth/logout').expect(204);
   await phone.get('/me').expect(401);
   await tablet.get('/me').expect(200);
+});
+
+test('parallel requests each resolve to their own session', async ({ server, database }) => {
+  const clients = [await signInNewUser(server, database), await signInNewUser(server, database)];
+  const resolveSession = createSessionResolver(database);
+  const [first, unknown, second] = await Promise.allSettled(
+    [clients[0].token, 'unknown', clients[1].token].map(resolveSession),
+  );
+  expect(first.value.userId).toBe((await clients[0].get('/me')).body.id);
+  expect(unknown.reason.status).toBe(401);
+  expect(second.value.userId).toBe((await clients[1].get('/me')).body.id);
 });
 
 test('the token is not stored', async ({ server, database }) => {

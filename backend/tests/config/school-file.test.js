@@ -16,6 +16,12 @@ test.for([
   expect(school.name).toBe(NAME);
 });
 
+test('control characters and no-break spaces become spaces', async ({ writeTemporaryFile }) => {
+  const content = JSON.stringify({ ...SCHOOL_FILE_CONTENT, name: 'Test\u00a0School\0' });
+  const school = await readSchoolFile(await writeTemporaryFile('school.json', content));
+  expect(school.name).toBe('Test School');
+});
+
 test('a syntax error names the file and the line', async ({ writeTemporaryFile }) => {
   const filePath = await writeTemporaryFile('school.json', '{\n"name": "A"\n"classes": []\n}');
   await expect(readSchoolFile(filePath)).rejects.toThrow(/school\.json.* at 3:1/);
