@@ -36,8 +36,10 @@ function StruckText({ text, className }) {
 function Detail({ icon, change }) {
   if (!change.previous && !change.current) return null;
   return (
-    <View className="max-w-full flex-row items-center gap-1">
-      <Icon name={icon} size={14} />
+    <View className="max-w-full flex-row gap-1">
+      <View className="pt-0.5">
+        <Icon name={icon} size={14} />
+      </View>
       <ChangedValue change={change} />
     </View>
   );
@@ -57,7 +59,7 @@ export function EntrySummary({ description, isCancelled, classNames, note, badge
   return (
     <View className="flex-1 gap-1">
       <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="max-w-full flex-row items-center gap-1.5">
+        <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <ChangedValue change={titleChange} className="font-bold text-base" />
           {badge}
         </View>

@@ -4,14 +4,13 @@ import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A pill beside a screen's title. Without `text` it shows only its icon. */
-export function HeaderButton({ icon, text, label = text, textClassName, className, onPress }) {
+export function HeaderButton({ icon, text, label = text, textClassName, onPress }) {
   return (
     <Touchable
       aria-label={label}
       className={twMerge(
         'h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border border-border bg-surface',
-        text && 'px-3.5',
-        className,
+        text && 'px-3 xs:px-3.5',
       )}
       onPress={onPress}
     >

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '../hooks/use-page-title';
 import { useTranslation } from '../hooks/use-translation';
 import { HeaderButton } from './HeaderButton';
+import { Icon } from './Icon';
 import { COMPACT_FONT_SCALE, Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** The width and padding of a screen's content: a centred column on a wide display. */
 export const COLUMN_CLASS_NAME = 'mx-auto w-full max-w-2xl px-4';
@@ -30,6 +32,19 @@ function BackButton({ fallbackRoute }) {
   return <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />;
 }
 
+function RefreshButton({ onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('common.refresh')}
+      className="-my-3.5 -ml-1.5 -mr-3 size-11 items-center justify-center rounded-full"
+      onPress={onPress}
+    >
+      <Icon name="refresh" size={16} className="text-primary-text" />
+    </Touchable>
+  );
+}
+
 /**
  * A screen with the large title.
  * @param {string} [props.backRoute] Shows a back button, which leads here when there is no history.
@@ -44,7 +59,6 @@ export function Screen({
   onRefresh,
   children,
 }) {
-  const { t } = useTranslation();
   return (
     <ScreenFrame pageTitle={pageTitle}>
       <View className={`${COLUMN_CLASS_NAME} flex-row items-center gap-2 pb-3 pt-3 wide:pt-8`}>
@@ -60,11 +74,13 @@ export function Screen({
           >
             {title}
           </Text>
-          {subtitle && <Text className="text-sm text-foreground-muted">{subtitle}</Text>}
+          {subtitle && (
+            <View className="flex-row items-center">
+              <Text className="shrink text-sm text-foreground-muted">{subtitle}</Text>
+              {Platform.OS === 'web' && onRefresh && <RefreshButton onPress={onRefresh} />}
+            </View>
+          )}
         </View>
-        {Platform.OS === 'web' && onRefresh && (
-          <HeaderButton icon="refresh" label={t('common.refresh')} onPress={onRefresh} />
-        )}
         {action}
       </View>
       {children}

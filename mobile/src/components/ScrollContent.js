@@ -10,7 +10,7 @@ const ScrollToViewContext = createContext(null);
 /**
  * The scrolling column of a screen.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
- * @param {boolean} [props.reachesBottomEdge] Keeps the content above the home bar when no bar follows.
+ * @param {boolean} [props.reachesBottomEdge] No bar follows: keeps content above the home bar and keyboard.
  */
 export function ScrollContent({ onRefresh, reachesBottomEdge = false, className, children }) {
   const scrollViewRef = useRef(null);
@@ -37,6 +37,7 @@ export function ScrollContent({ onRefresh, reachesBottomEdge = false, className,
       className="flex-1"
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets={reachesBottomEdge}
       refreshControl={
         onRefresh && (
           <RefreshControl

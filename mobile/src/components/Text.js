@@ -1,7 +1,7 @@
 import { Text as NativeText } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
-/** For text in a grid or bar of fixed size, which cannot grow with the system's text size. */
+/** For titles and for text in a grid or bar, which have little room to grow with the system's size. */
 export const COMPACT_FONT_SCALE = 1.2;
 
 export function Text({ className, ...props }) {

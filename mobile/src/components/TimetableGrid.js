@@ -19,7 +19,9 @@ function WeeklyLesson({ lesson, catalog }) {
   return (
     <View className={`grow items-center justify-center rounded-[10px] px-0.5 bg-${hue}-cell`}>
       <GridText className={`${titleClassName} wide:hidden`}>{short}</GridText>
-      <GridText className={`${titleClassName} hidden px-1 wide:flex`}>{name}</GridText>
+      <View className="hidden max-w-full px-1 wide:flex">
+        <GridText className={titleClassName}>{name}</GridText>
+      </View>
       {lesson.room && (
         <GridText className={`max-w-full text-2xs text-${hue}-text`}>{lesson.room}</GridText>
       )}
@@ -67,7 +69,7 @@ function Cell({ cell, cellLessons, weekdayName, catalog, t, onPress }) {
       .join(', ');
   const title = t('timetable.cell', { weekday: weekdayName, period: cell.period });
   const label = `${title}: ${cellLessons.map(describeLesson).join('; ') || t('timetable.free')}`;
-  const props = { 'aria-label': label, className: 'min-w-0 flex-1 gap-0.5 rounded-[10px]' };
+  const props = { 'aria-label': label, className: 'min-w-0 flex-1 gap-0.5 rounded-xl p-0.5' };
   const content = <CellContent cellLessons={cellLessons} catalog={catalog} />;
 
   if (!onPress)
@@ -93,8 +95,8 @@ export function TimetableGrid({ lessons, onCellPress }) {
   const weekdayNames = dates.map((date) => formatDate(date, 'weekday'));
 
   return (
-    <View className="grow gap-1">
-      <View aria-hidden className="ml-10 flex-row gap-1 pb-0.5">
+    <View className="grow">
+      <View aria-hidden className="ml-9.5 mr-0.5 flex-row gap-1 pb-1">
         {dates.map((date) => (
           <View
             key={date}
@@ -112,7 +114,7 @@ export function TimetableGrid({ lessons, onCellPress }) {
         ))}
       </View>
       {PERIODS.map((period) => (
-        <View key={period} className="max-h-18 min-h-11 grow basis-0 flex-row gap-1">
+        <View key={period} className="max-h-19 min-h-11 grow basis-0 flex-row">
           <View aria-hidden className="w-9 items-center justify-center">
             <GridText className="font-bold">{period}</GridText>
             {periods.length > 0 && (
@@ -126,7 +128,10 @@ export function TimetableGrid({ lessons, onCellPress }) {
             return (
               <Cell
                 key={weekdayName}
-                {...{ cell, weekdayName, catalog, t }}
+                cell={cell}
+                weekdayName={weekdayName}
+                catalog={catalog}
+                t={t}
                 cellLessons={getCellLessons(lessons, cell)}
                 onPress={onCellPress}
               />

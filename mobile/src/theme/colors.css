@@ -7,6 +7,7 @@
   --color-primary: #2563eb;
   --color-scrim: #020617;
   --color-logo-accent: #fcd34d;
+  --color-change-dot: #d97706;
   --color-red-solid: #b91c1c;
   --color-amber-solid: #b45309;
   --color-sky-solid: #0369a1;

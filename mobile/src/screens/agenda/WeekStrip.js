@@ -39,7 +39,7 @@ function DayButton({ date, isSelected, hasChanges, onPress }) {
       <View
         className={twMerge(
           'size-[5px] rounded-full',
-          hasChanges && (isSelected ? 'bg-white' : 'bg-amber-text'),
+          hasChanges && (isSelected ? 'bg-white' : 'bg-change-dot'),
         )}
       />
     </Touchable>

@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { needsClassSetup } from '../../domain/profile';
 import { useAccount, useApp, useProfile } from '../../hooks/use-app';
 import { useResourceData } from '../../hooks/use-resource';
@@ -10,6 +10,11 @@ import { TAB_ICONS, TabBar } from './TabBar';
 // The `wide` breakpoint of the theme.
 const SIDE_BAR_MIN_WIDTH = 900;
 
+function openTabRoute(route) {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(route);
+}
+
 export function TabsLayout() {
   const { pushService } = useApp().services;
   const classes = useResourceData(useAccount().classes);
@@ -17,13 +22,14 @@ export function TabsLayout() {
   const isSideBar = useWindowDimensions().width >= SIDE_BAR_MIN_WIDTH;
 
   useEffect(
-    () => (isSetupNeeded ? undefined : pushService.onOpen((route) => router.navigate(route))),
+    () => (isSetupNeeded ? undefined : pushService.onOpen(openTabRoute)),
     [pushService, isSetupNeeded],
   );
 
   if (isSetupNeeded) return <Redirect href="/class-setup" />;
   return (
     <Tabs
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false, tabBarPosition: isSideBar ? 'left' : 'bottom' }}
       tabBar={({ state, navigation }) => (
         <TabBar

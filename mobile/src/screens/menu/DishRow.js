@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconSquare } from '../../components/IconSquare';
-import { Text } from '../../components/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { findAllergenName } from '../../domain/menu';
 import { useSchool } from '../../hooks/use-school';
@@ -24,6 +24,8 @@ export function AllergenCode({ code }) {
 export function DishRow({ dish, onPress }) {
   const { t, formatPrice } = useTranslation();
   const legend = useSchool().allergens;
+  // Beside the price, enlarged text would break inside words.
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const category = t(`menu.categories.${dish.category}`);
   const price = dish.priceCents === null ? null : formatPrice(dish.priceCents);
   const allergenNames = dish.allergens.map((code) => findAllergenName(code, legend) ?? code);
@@ -38,8 +40,9 @@ export function DishRow({ dish, onPress }) {
     >
       <IconSquare {...CATEGORY_STYLES[dish.category]} />
       <View className="flex-1 gap-1.5">
-        <View className="flex-row gap-3">
-          <Text className="flex-1 font-semibold text-[15px] leading-5 xs:text-base">
+        <View className={hasLargeText ? 'gap-1' : 'flex-row justify-between gap-3'}>
+          {' '}
+          <Text className="shrink font-semibold text-[15px] leading-5 xs:text-base">
             {dish.name}
           </Text>
           {price && <Text className="font-bold text-[15px] leading-5">{price}</Text>}

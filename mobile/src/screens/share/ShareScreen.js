@@ -10,7 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { TimetableGrid } from '../../components/TimetableGrid';
 import { decodeTimetable } from '../../domain/share-link';
 import { getSharePath } from '../../domain/share-path';
-import { useSession } from '../../hooks/use-app';
+import { useApp, useSession } from '../../hooks/use-app';
 import { useTranslation } from '../../hooks/use-translation';
 import { ImportButton } from './ImportButton';
 
@@ -21,11 +21,16 @@ const APP_LINK_PREFIX = 'freistunde:/';
 export function ShareScreen() {
   const { t } = useTranslation();
   const fragment = useLocalSearchParams()['#'] ?? '';
+  const { school } = useApp();
   const account = useSession((state) => state.account);
   const setPendingShareFragment = useSession((state) => state.setPendingShareFragment);
   const { lessons, error } = useMemo(() => decodeTimetable(fragment), [fragment]);
 
-  useEffect(() => setPendingShareFragment(null), [setPendingShareFragment]);
+  useEffect(() => {
+    setPendingShareFragment(null);
+    // The preview names the school's own subjects and period times.
+    school.refreshData();
+  }, [setPendingShareFragment, school]);
 
   const leaveScreen = () => router.dismissTo(account ? '/timetable' : '/sign-in');
   function continueToSignIn() {

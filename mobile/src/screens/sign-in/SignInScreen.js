@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Linking, View } from 'react-native';
+import { KeyboardAvoidingView, Linking, Platform, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Logo } from '../../components/Logo';
 import { ScreenFrame } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Text } from '../../components/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useApp } from '../../hooks/use-app';
 import { useLegalLinks, useSchool } from '../../hooks/use-school';
@@ -32,7 +32,13 @@ export function SignInScreen() {
 
   return (
     <ScreenFrame pageTitle={t('signIn.submit')}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      {/* On iOS the scroll view avoids the keyboard itself, and reveals the focused field. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
+        behavior="padding"
+        className="flex-1"
+      >
+        {' '}
         <ScrollContent reachesBottomEdge className="max-w-md gap-0 px-5 pb-2">
           <View className="grow justify-center gap-4 py-4">
             <View className="items-center pb-2">
@@ -40,6 +46,7 @@ export function SignInScreen() {
               <Text
                 role="heading"
                 aria-level={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 className="mt-4 font-bold text-3xl tracking-[-0.6px]"
               >
                 Freistunde

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AnnouncementList, Banner } from '../../components/Banner';
@@ -13,6 +12,7 @@ import { useResourceData } from '../../hooks/use-resource';
 import { useSubjectCatalog } from '../../hooks/use-school';
 import { useTranslation } from '../../hooks/use-translation';
 import { SubstitutionRow } from './SubstitutionRow';
+import { useHighlightedEntryId } from './use-highlighted-entry-id';
 import { useNewHashes } from './use-new-hashes';
 
 /** "Everything runs as planned" is said only of a current, published plan. */
@@ -51,7 +51,7 @@ export function SubstitutionList({ plan, onEntryPress }) {
   const catalog = useSubjectCatalog();
   const parityReference = useResourceData(useAccount().weekParity);
   const isTeacher = useProfile().role === 'teacher';
-  const { entry: highlightedEntryId } = useLocalSearchParams();
+  const highlightedEntryId = useHighlightedEntryId();
   const { entries, allEntries } = useEntries();
   const newHashes = useNewHashes();
   const [showsHidden, setShowsHidden] = useState(false);

@@ -41,13 +41,13 @@ function EditorActions({ editor, errorText }) {
           <Button
             variant="danger"
             icon="trash-outline"
-            className="px-4"
+            className="grow px-4"
             label={t('editor.delete')}
             onPress={editor.requestDeletion}
           />
         )}
         <Button
-          className="grow"
+          className="grow-[4]"
           label={t('common.save')}
           isBusy={editor.isWriting}
           onPress={editor.saveForm}

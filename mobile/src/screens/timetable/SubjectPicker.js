@@ -4,7 +4,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCSSVariable } from 'uniwind';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { COMPACT_FONT_SCALE, Text } from '../../components/Text';
 import { InputBox } from '../../components/TextField';
 import { useTimetable } from '../../hooks/use-app';
 import { useSubjectCatalog } from '../../hooks/use-school';
@@ -43,7 +43,7 @@ function useDropdownStyles() {
     backgroundColor: `${useThemeColor('scrim')}80`,
     containerStyle: {
       position: 'absolute',
-      top: useSafeAreaInsets().top + 16,
+      top: useSafeAreaInsets().top + (width > listWidth + 32 ? height / 6 : 16),
       width: listWidth,
       maxHeight: height * 0.52,
       overflow: 'hidden',
@@ -98,6 +98,7 @@ export function SubjectPicker({ subjectId, customSubject, isInvalid, onChange })
         autoScroll={false}
         accessibilityLabel={selectedOption?.label ?? t('editor.pickSubject')}
         flatListProps={{ accessibilityLabel: undefined, initialNumToRender: options.length }}
+        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
         data={options}
         labelField="label"
         valueField="key"
