@@ -1,8 +1,16 @@
 import os from 'node:os';
 import pg from 'pg';
 
+function findSystemUsername() {
+  try {
+    return os.userInfo().username;
+  } catch {
+    return undefined; // A container's user id may have no name.
+  }
+}
+
 // Like psql, fall back to the operating-system user. pg itself only consults $USER.
-pg.defaults.user ||= os.userInfo().username;
+pg.defaults.user = findSystemUsername();
 // School dates stay YYYY-MM-DD strings.
 pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 
@@ -48,17 +56,19 @@ export function createDatabase(databaseUrl, { queryTimeoutMs } = {}) {
   async function runTransaction(callback) {
     const client = await pool.connect().catch(throwClassifiedError);
     const transaction = { query: bindQuery(client) };
-    let rollbackError;
+    let connectionError;
     try {
       await transaction.query('BEGIN');
       const result = await callback(transaction);
       await transaction.query('COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch((cause) => (rollbackError = cause));
+      if (error instanceof DatabaseUnavailableError) connectionError = error;
+      else await client.query('ROLLBACK').catch((cause) => (connectionError = cause));
       throw error;
     } finally {
-      client.release(rollbackError);
+      // With an error, the pool closes the connection, which also rolls back.
+      client.release(connectionError);
     }
   }
 

@@ -36,8 +36,9 @@ function waitForDisconnect(client) {
   let pingTimer;
   return new Promise((resolve) => {
     client.once('error', resolve).once('end', resolve);
-    pingTimer = setInterval(() => client.query('SELECT 1').catch(resolve), PING_INTERVAL_MS);
-  }).finally(() => clearInterval(pingTimer));
+    const sendPing = () => client.query('SELECT 1').then(() => pingTimer.refresh(), resolve);
+    pingTimer = setTimeout(sendPing, PING_INTERVAL_MS);
+  }).finally(() => clearTimeout(pingTimer));
 }
 
 /**

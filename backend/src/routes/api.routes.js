@@ -26,7 +26,13 @@ export function createApiRouter({ corsOrigins, ...services }) {
     router.use(cors({ origin: corsOrigins, exposedHeaders, maxAge: 600 }));
   }
   router.use(disableCaching, express.json({ limit: '16kb' }));
-  router.use(OpenApiValidator.middleware({ apiSpec: API_DEFINITION_PATH, fileUploader: false }));
+  router.use(
+    OpenApiValidator.middleware({
+      apiSpec: API_DEFINITION_PATH,
+      fileUploader: false,
+      ajvFormats: { mode: 'full' }, // The default accepts February 30.
+    }),
+  );
 
   const context = { ...services, authenticate: createAuthenticate(services.database) };
   addPlanRoutes(router, context);

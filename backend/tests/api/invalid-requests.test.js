@@ -35,6 +35,7 @@ const INVALID_REQUESTS = [
   ['an unknown role', 400, (client) => client.put('/me').send({ role: 'admin' })],
   ['a one-letter teacher code', 400, (client) => client.put('/me').send({ teacherCode: 'M' })],
   ['an impossible date', 400, (client) => client.get('/substitutions?since=2027-02-30')],
+  ['a date with a time', 400, (client) => client.get('/substitutions?since=2027-01-11T07:00')],
   ['an empty date', 400, (client) => client.get('/substitutions?since=')],
   ['two dates', 400, (client) => client.get('/substitutions?since=2027-01-11&since=2027-01-12')],
   ['an unknown parameter', 400, (client) => client.get('/substitutions?until=2027-01-11')],

@@ -53,6 +53,21 @@ test('an outage ends streams, and new streams work after it', async ({
   expect(await drainMessages(database, stream, 'class:8b')).toHaveLength(1);
 });
 
+test('connections that fall silent are replaced', async ({ database, startProcess }) => {
+  const proxy = await startDatabaseProxy(database);
+  const server = await startProcess({ DATABASE_URL: proxy.url });
+  const client = await signInNewUser(server, database);
+  const stream = await openStream(server, client);
+
+  proxy.stall();
+  await client.get('/substitutions').expect(503);
+  await waitUntil(() => stream.isEnded);
+
+  proxy.restore();
+  await waitUntil(async () => (await openStream(server, client)).response.statusCode === 200);
+  await client.get('/substitutions').expect(200);
+});
+
 test('the schedule recovers from connections terminated during an import', async ({
   database,
   startProcess,

@@ -26,6 +26,13 @@ export async function startDatabaseProxy(database) {
     isAvailable = false;
     sockets.forEach((socket) => socket.destroy());
   }
+
+  /** Like `interrupt`, but the existing connections stay open and never get an answer. */
+  function stall() {
+    isAvailable = false;
+    sockets.forEach((socket) => socket.unpipe());
+  }
+
   onTestFinished(() => {
     interrupt();
     server.close();
@@ -34,5 +41,5 @@ export async function startDatabaseProxy(database) {
   const url = new URL(database.url);
   url.host = `127.0.0.1:${server.address().port}`;
   url.searchParams.delete('host');
-  return { url: url.href, interrupt, restore: () => (isAvailable = true) };
+  return { url: url.href, interrupt, stall, restore: () => (isAvailable = true) };
 }
