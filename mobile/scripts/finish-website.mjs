@@ -1,4 +1,5 @@
 // Adds the service worker and the precompressed files to Expo's web export.
+//   node scripts/finish-website.mjs [directory]
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -6,8 +7,10 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-const outputDirectory = fileURLToPath(new URL('../dist', import.meta.url));
+const DEFAULT_OUTPUT_DIRECTORY = fileURLToPath(new URL('../dist', import.meta.url));
 const COMPRESSIBLE_FILE_PATTERN = /\.(html|js|css|json|webmanifest|ttf|ico)$/;
+
+const outputDirectory = path.resolve(process.argv[2] ?? DEFAULT_OUTPUT_DIRECTORY);
 
 async function compressFile(filePath) {
   const content = await readFile(filePath);
@@ -27,7 +30,6 @@ const { warnings } = await generateSW({
   navigateFallback: '/index.html',
   navigateFallbackDenylist: [/^\/api\//],
   cleanupOutdatedCaches: true,
-  skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
