@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-// Packages that are published only as untranspiled source for React Native.
+// Packages that are published as TypeScript or ES modules for React Native.
 const SOURCE_PACKAGES = ['uniwind', 'uuid'];
 
 function createProject(displayName, platform, directories, setupFiles = []) {
@@ -12,6 +12,13 @@ function createProject(displayName, platform, directories, setupFiles = []) {
     setupFilesAfterEnv: ['setup.js', ...setupFiles].map(
       (name) => `<rootDir>/tests/support/${name}`,
     ),
+    transform: {
+      // Jest runs `import()` only in its experimental ESM mode.
+      'crash-report\\.service\\.js$': [
+        'babel-jest',
+        { plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${SOURCE_PACKAGES.join('|')}|`),
     ),
@@ -20,11 +27,12 @@ function createProject(displayName, platform, directories, setupFiles = []) {
 
 module.exports = {
   maxWorkers: 2,
-  testTimeout: 120_000,
+  // With an empty cache, the first test of a run also transforms React Native.
+  testTimeout: 300_000,
   projects: [
     createProject('ios', 'ios', ['app'], ['setup-phone.js', 'setup-screens.js']),
     createProject('android', 'android', ['app'], ['setup-phone.js', 'setup-screens.js']),
-    createProject('state', 'ios', ['state'], ['setup-phone.js']),
-    createProject('unit', 'ios', ['domain', 'i18n', 'services']),
+    createProject('state', 'ios', ['state', 'services'], ['setup-phone.js']),
+    createProject('unit', 'ios', ['domain', 'i18n'], ['setup-properties.js']),
   ],
 };

@@ -28,8 +28,10 @@ export function collectChanges({ pendingChanges, previousEntries, entries, perio
     .map(({ hash }) => hash)
     .filter((hash) => pendingHashes.has(hash) || !previousHashes.has(hash));
 
-  const withdrawnEntries = [...pendingChanges.withdrawnEntries, ...previousEntries].filter(
-    (entry) => !isStillInPlan(entry, entries) && !hasStarted(entry, periods, now),
+  // Only the time of the withdrawal counts: one that waits for the 06:00 summary stays in it.
+  const upcomingEntries = previousEntries.filter((entry) => !hasStarted(entry, periods, now));
+  const withdrawnEntries = [...pendingChanges.withdrawnEntries, ...upcomingEntries].filter(
+    (entry) => !isStillInPlan(entry, entries),
   );
 
   return { newHashes, withdrawnEntries };

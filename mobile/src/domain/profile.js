@@ -32,6 +32,11 @@ export function getTopicNames(profile) {
   return teacherCode ? [...profile.classIds, teacherCode] : profile.classIds;
 }
 
+/** Identifies the choice of classes and teacher code that selects the user's entries. */
+export function getFilterKey(profile) {
+  return profile.isSetUp ? getTopicNames(profile).join() : '';
+}
+
 /** @param {{ id: string }[] | null} classes The school's classes, or null while unknown. */
 export function needsClassSetup(profile, classes) {
   if (!profile.isSetUp || getTopicNames(profile).length === 0) return true;

@@ -70,7 +70,7 @@ export function createApi({ serverUrl, token, signal, onUnauthorized }) {
       const { status, headers, data } = await client.get('/substitutions', {
         params: { since },
         headers: { 'If-None-Match': cachedPlan?.etag },
-        validateStatus: (code) => code === 200 || code === 304,
+        validateStatus: (code) => code === 200 || (code === 304 && Boolean(cachedPlan)),
       });
       const importedAt = headers['plan-imported-at'] ?? null;
       if (status === 304) return { ...cachedPlan, importedAt };

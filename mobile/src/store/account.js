@@ -1,4 +1,4 @@
-import { getTopicNames } from '../domain/profile';
+import { getFilterKey } from '../domain/profile';
 import { toSchoolDate } from '../domain/school-date';
 import { filterSubstitutions } from '../domain/substitutions';
 import { classesSchema, menuSchema, planSchema, weekParitySchema } from '../services/api-schemas';
@@ -73,20 +73,25 @@ export async function openAccount({ session, services, preferences, school, onUn
     timetable.getState().loadLessons(),
   ]);
 
-  /** Fetches the plan and alerts once for what changed. Resolves to whether the fetch succeeded. */
-  async function checkPlan() {
-    if (!(await plan.refreshData())) return false;
+  function recordPlan() {
     const user = profile.getState();
     const { substitutions } = plan.cache.getState().data;
     alerts.getState().recordPlan({
-      filterKey: user.isSetUp ? getTopicNames(user).join() : '',
+      filterKey: getFilterKey(user),
       entries: user.isSetUp
         ? filterSubstitutions(substitutions, user, toSchoolDate(Date.now()))
         : [],
+      planEntries: substitutions.filter(({ removed }) => !removed),
       periods: school.cache.getState().data?.periods ?? [],
     });
+  }
+
+  /** Fetches the plan and alerts once for what changed. Resolves to whether the fetch succeeded. */
+  async function checkPlan() {
+    const isFetched = await plan.refreshData();
+    if (isFetched) recordPlan();
     await deliverAlerts();
-    return true;
+    return isFetched;
   }
 
   async function refreshAll() {

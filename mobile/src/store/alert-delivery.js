@@ -1,4 +1,5 @@
 import { isEntryHidden } from '../domain/courses';
+import { getFilterKey } from '../domain/profile';
 import { getQuietHoursEnd, isInQuietHours } from '../domain/quiet-hours';
 import { toSchoolDate } from '../domain/school-date';
 import { composeAlerts } from '../i18n/alert-text';
@@ -17,7 +18,7 @@ export function createAlertDelivery({ stores, pushService, signal }) {
   function composePendingAlerts(deliveryTime) {
     const { baseline, pendingChanges, seenAtByHash } = alerts.getState();
     const user = profile.getState();
-    if (!user.notifyEnabled || !baseline) return [];
+    if (!user.notifyEnabled || baseline?.filterKey !== getFilterKey(user)) return [];
 
     const deliveryDate = toSchoolDate(deliveryTime);
     const isRelevant = (entry) =>
@@ -32,9 +33,8 @@ export function createAlertDelivery({ stores, pushService, signal }) {
     });
   }
 
-  function scheduleSummary(deliveryTime, pendingAlerts) {
-    alerts.getState().deferPendingChanges(deliveryTime.getTime());
-    return pushService.scheduleLocal(
+  async function scheduleSummary(deliveryTime, pendingAlerts) {
+    await pushService.scheduleLocal(
       deliveryTime,
       pendingAlerts.map(({ text }) => text).join(' · '),
       {
@@ -43,22 +43,31 @@ export function createAlertDelivery({ stores, pushService, signal }) {
         route: pendingAlerts[0].route,
       },
     );
+    await alerts.getState().deferPendingChanges(deliveryTime.getTime());
   }
 
-  return coalesceCalls(async function deliverAlerts() {
+  async function showAlerts(now, pendingAlerts) {
+    const { pendingChanges, summaryAt, removePendingChanges } = alerts.getState();
+    if (summaryAt !== null) await pushService.cancelLocal(SUMMARY_ID);
+    for (const { text, ...options } of pendingAlerts) {
+      await pushService.scheduleLocal(now, text, options);
+    }
+    await removePendingChanges(pendingChanges);
+  }
+
+  async function deliverAlerts() {
     if (signal.aborted) return;
     alerts.getState().dropDeliveredSummary();
     const now = new Date();
     const isQuiet = profile.getState().quietHours && isInQuietHours(now);
     const deliveryTime = isQuiet ? getQuietHoursEnd(now) : now;
     const pendingAlerts = composePendingAlerts(deliveryTime);
-    if (isQuiet && pendingAlerts.length > 0) return scheduleSummary(deliveryTime, pendingAlerts);
+    if (isQuiet && pendingAlerts.length > 0) await scheduleSummary(deliveryTime, pendingAlerts);
+    else await showAlerts(now, pendingAlerts);
+    // A sign-out during the delivery has cleared the notifications before these existed.
+    if (signal.aborted) await pushService.clearLocal();
+  }
 
-    const hasScheduledSummary = alerts.getState().summaryAt !== null;
-    await Promise.all([
-      alerts.getState().clearPendingChanges(),
-      hasScheduledSummary && pushService.cancelLocal(SUMMARY_ID),
-      ...pendingAlerts.map(({ text, ...options }) => pushService.scheduleLocal(now, text, options)),
-    ]);
-  });
+  // After a failure the changes are still pending, and the next call delivers them.
+  return coalesceCalls(() => deliverAlerts().catch(() => {}));
 }

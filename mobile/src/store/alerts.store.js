@@ -31,11 +31,14 @@ export function createAlertsStore(storage) {
       return set({ seenAtByHash: { ...additions, ...get().seenAtByHash } });
     },
 
-    /** The first plan for a `filterKey` only becomes the baseline, so it raises no alert. */
-    recordPlan({ filterKey, entries, periods }) {
+    /**
+     * `entries` are the user's share of `planEntries`. The first plan for a `filterKey` only becomes
+     * the baseline, so it raises no alert.
+     */
+    recordPlan({ filterKey, entries, planEntries, periods }) {
       get().dropDeliveredSummary();
       const { baseline, pendingChanges, seenAtByHash } = get();
-      const hashes = new Set(entries.map(({ hash }) => hash));
+      const hashes = new Set(planEntries.map(({ hash }) => hash));
       const previousEntries = baseline?.filterKey === filterKey ? baseline.entries : null;
       return set({
         baseline: { filterKey, entries },
@@ -49,12 +52,25 @@ export function createAlertsStore(storage) {
     },
 
     dropDeliveredSummary() {
-      const { summaryAt, clearPendingChanges } = get();
-      if (summaryAt !== null && summaryAt <= Date.now()) clearPendingChanges();
+      const { summaryAt, pendingChanges, removePendingChanges } = get();
+      if (summaryAt !== null && summaryAt <= Date.now()) removePendingChanges(pendingChanges);
+    },
+
+    /** Keeps what was recorded while `handledChanges` were being delivered. */
+    removePendingChanges(handledChanges) {
+      const { newHashes, withdrawnEntries } = get().pendingChanges;
+      return set({
+        pendingChanges: {
+          newHashes: newHashes.filter((hash) => !handledChanges.newHashes.includes(hash)),
+          withdrawnEntries: withdrawnEntries.filter(
+            (entry) => !handledChanges.withdrawnEntries.includes(entry),
+          ),
+        },
+        summaryAt: null,
+      });
     },
 
     deferPendingChanges: (summaryAt) => set({ summaryAt }),
-    clearPendingChanges: () => set({ pendingChanges: NO_CHANGES, summaryAt: null }),
     resetBaseline: () => set({ baseline: null, pendingChanges: NO_CHANGES, summaryAt: null }),
   }));
 }

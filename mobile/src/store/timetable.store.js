@@ -21,28 +21,39 @@ export function createTimetableStore({ storage, createId }) {
     return { ...draft, id, updatedAt: new Date().toISOString() };
   }
 
+  // Reads and writes run one at a time, so that none acts on a state that another is replacing.
+  let lastOperation = Promise.resolve();
+  function enqueueOperation(operation) {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
   return createStore((set, get) => {
+    async function readLessons() {
+      await storedTimetable.persist.rehydrate();
+      if (!storedTimetable.persist.hasHydrated()) return set({ isUnreadable: true });
+      set({ lessons: storedTimetable.getState().lessons, isUnreadable: false });
+    }
+
     async function writeLessons(lessons) {
       await storedTimetable.setState({ lessons });
       set({ lessons, isUnreadable: false });
     }
 
     // Reading first keeps what another tab of the website has saved meanwhile.
-    async function editLessons(applyEdit) {
-      await get().loadLessons();
-      if (get().isUnreadable) throw new Error('The stored timetable cannot be read.');
-      await writeLessons(applyEdit(get().lessons));
+    function editLessons(applyEdit) {
+      return enqueueOperation(async () => {
+        await readLessons();
+        if (get().isUnreadable) throw new Error('The stored timetable cannot be read.');
+        await writeLessons(applyEdit(get().lessons));
+      });
     }
 
     return {
       lessons: [],
       isUnreadable: false,
 
-      async loadLessons() {
-        await storedTimetable.persist.rehydrate();
-        if (!storedTimetable.persist.hasHydrated()) return set({ isUnreadable: true });
-        set({ lessons: storedTimetable.getState().lessons, isUnreadable: false });
-      },
+      loadLessons: () => enqueueOperation(readLessons),
 
       /** The first draft takes over the id of the edited lesson, if there is one. */
       saveLessons([draft, ...otherDrafts], editedLessonId) {
@@ -56,7 +67,8 @@ export function createTimetableStore({ storage, createId }) {
       deleteLesson: (lessonId) =>
         editLessons((lessons) => lessons.filter(({ id }) => id !== lessonId)),
 
-      replaceLessons: (drafts) => writeLessons(drafts.map((draft) => createLesson(draft))),
+      replaceLessons: (drafts) =>
+        enqueueOperation(() => writeLessons(drafts.map((draft) => createLesson(draft)))),
     };
   });
 }

@@ -1,6 +1,6 @@
 // The connection between app and fake server. It knows which requests are in flight, so that tests
 // wait for them instead of for time to pass, and it injects faults.
-const fetchOverLoopback = globalThis.fetch;
+export const fetchOverLoopback = globalThis.fetch;
 const requestsInFlight = new Set();
 const faultsByPath = new Map();
 

@@ -38,6 +38,13 @@ export async function setUpApp({ lessons = [], credentials = CREDENTIALS, ...set
   return { app, account };
 }
 
+/** Returns the account that a new start of the app loads from the phone. */
+export async function restoreAccount() {
+  const { session } = createApp(phone);
+  await session.getState().restoreSession();
+  return session.getState().account;
+}
+
 /** Runs the background task in a process of its own, as the system does while the app is closed. */
 export function runBackgroundTask() {
   return createApp(phone).checkPlanInBackground();

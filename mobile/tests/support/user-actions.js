@@ -2,7 +2,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { runAction } from './app-driver';
+import { launchSignedIn, runAction } from './app-driver';
+import { createLesson } from './fixtures';
 import { CREDENTIALS } from './server';
 
 const SWIPE_DISTANCE = 150;
@@ -48,6 +49,18 @@ export async function signOut() {
 export async function chooseClass(classId) {
   await pressControl('radio', classId);
   await pressButton('Save');
+}
+
+/** Starts the app for a signed-in user, by default with one lesson, and opens Agenda. */
+export async function openAgenda(options) {
+  await launchSignedIn({ lessons: [createLesson()], ...options });
+  await openTab('Agenda');
+}
+
+/** Starts the app for a signed-in user with `lessons` and opens Timetable. */
+export async function openTimetable(lessons) {
+  await launchSignedIn({ lessons });
+  await openTab('Timetable');
 }
 
 /** Opens the lesson editor of a timetable cell, such as "Tuesday, period 3". */
