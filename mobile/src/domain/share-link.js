@@ -43,6 +43,7 @@ export function encodeTimetable(lessons) {
 
 function parseLessons(data) {
   const jsonBytes = inflateSync(toUint8Array(data), { out: new Uint8Array(MAX_JSON_BYTES) });
+  if (jsonBytes.length >= MAX_JSON_BYTES) return { error: 'oversized' };
   const columns = JSON.parse(strFromU8(jsonBytes));
   if (columns[0].length > MAX_LESSON_COUNT) return { error: 'oversized' };
   const lessons = columns[0].map((_, lessonIndex) =>

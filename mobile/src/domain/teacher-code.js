@@ -1,12 +1,14 @@
 import { z } from 'zod/v3';
 
-/** Parses a form field: an empty field gives null. The message is a translation key. */
-export const teacherCodeField = z
+/** Accepts a code or an empty string. The message is a translation key. */
+export const teacherCodeText = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^([A-ZÄÖÜ]{2,4})?$/, 'validation.teacherCode')
-  .transform((code) => code || null);
+  .regex(/^([A-ZÄÖÜ]{2,4})?$/, 'validation.teacherCode');
+
+/** Parses a form field: an empty field gives null. */
+export const teacherCodeField = teacherCodeText.transform((code) => code || null);
 
 /** Tests whether `teacherList`, such as "MEY, MÜL", contains `teacherCode`. */
 export function includesTeacher(teacherList, teacherCode) {

@@ -1,14 +1,11 @@
 import { z } from 'zod/v3';
-import { teacherCodeField } from './teacher-code';
+import { teacherCodeField, teacherCodeText } from './teacher-code';
 
 export const PERIODS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
 export const WEEK_PATTERNS = ['all', 'A', 'B'];
 
 const MAX_CUSTOM_SUBJECT_LENGTH = 40;
 const MAX_ROOM_LENGTH = 10;
-
-const customSubjectText = z.string().max(MAX_CUSTOM_SUBJECT_LENGTH, 'validation.customSubject');
-const roomText = z.string().max(MAX_ROOM_LENGTH, 'validation.room');
 
 function hasSubject({ subjectId, customSubject }) {
   return Boolean(subjectId || customSubject);
@@ -21,31 +18,36 @@ export const lessonDraftSchema = z
     period: z.number().int().min(1).max(PERIODS.length),
     weekPattern: z.enum(WEEK_PATTERNS),
     subjectId: z.string().nullable(),
-    customSubject: customSubjectText.nullable(),
+    customSubject: z.string().max(MAX_CUSTOM_SUBJECT_LENGTH).nullable(),
     teacherCode: teacherCodeField.nullable(),
-    room: roomText.nullable(),
+    room: z.string().max(MAX_ROOM_LENGTH).nullable(),
   })
   .refine(hasSubject);
 
-function createOptionalField(textSchema) {
-  return z
-    .string()
-    .trim()
-    .pipe(textSchema)
-    .transform((text) => text || null);
-}
-
-/** The Lesson editor form. Messages are translation keys. */
+/**
+ * The Lesson editor form. Messages are translation keys. The transform is not on the fields, because
+ * an invalid field with a transform would skip the subject's check and hide its error.
+ */
 export const lessonFormSchema = z
   .object({
     subjectId: z.string().nullable(),
-    customSubject: createOptionalField(customSubjectText).nullable(),
-    teacherCode: teacherCodeField,
-    room: createOptionalField(roomText),
+    customSubject: z
+      .string()
+      .trim()
+      .max(MAX_CUSTOM_SUBJECT_LENGTH, 'validation.customSubject')
+      .nullable(),
+    teacherCode: teacherCodeText,
+    room: z.string().trim().max(MAX_ROOM_LENGTH, 'validation.room'),
     weekPattern: z.enum(WEEK_PATTERNS),
     fillsNextPeriod: z.boolean(),
   })
-  .refine(hasSubject, { path: ['customSubject'], message: 'validation.subject' });
+  .refine(hasSubject, { path: ['customSubject'], message: 'validation.subject' })
+  .transform((values) => ({
+    ...values,
+    customSubject: values.customSubject || null,
+    teacherCode: values.teacherCode || null,
+    room: values.room || null,
+  }));
 
 /** Returns the cell's every-week lesson, or its A and B lessons in that order. */
 export function getCellLessons(lessons, { weekday, period }) {
