@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import * as pageTitleHooks from '../../src/hooks/use-page-title';
+import { FRIDAY, SATURDAY, setClock, setTimeZone } from '../support/clock';
+import { addEntry } from '../support/server';
+import {
+  dragAgenda,
+  openAgenda,
+  pressControl,
+  getScreenTitle,
+  openTab,
+  pressButton,
+  swipeLeft,
+  swipeRight,
+} from '../support/user-actions';
+
+test('without a timetable, a button leads to Timetable', async () => {
+  await openAgenda({ lessons: [] });
+  expect(screen.getByText('Add your timetable to see your agenda')).toBeOnTheScreen();
+
+  await pressButton('Go to Timetable');
+
+  expect(getScreenTitle()).toBe('Timetable');
+});
+
+test('a swipe right on Monday shows Friday, and Today returns', async () => {
+  await openAgenda();
+
+  await swipeRight();
+  expect(screen.getByText(/^8 January/)).toBeOnTheScreen();
+
+  await pressButton('Today');
+  expect(screen.getByText(/^11 January/)).toBeOnTheScreen();
+});
+
+test('a short drag keeps the day', async () => {
+  await openAgenda();
+
+  await dragAgenda(-30);
+
+  expect(getScreenTitle()).toBe('Monday');
+});
+
+test('the week strip marks a day with changes and opens it', async () => {
+  addEntry();
+  await openAgenda();
+
+  await pressButton(/, has changes$/);
+
+  expect(getScreenTitle()).toBe('Tuesday');
+});
+
+test('scenario 16: a swipe left on the Friday before the clock change shows Monday', async () => {
+  setTimeZone('Europe/Berlin');
+  setClock('2026-10-23', '00:30');
+  expect(new Date().getTimezoneOffset()).toBe(-120);
+  await openAgenda();
+
+  await swipeLeft();
+
+  expect(getScreenTitle()).toBe('Monday');
+  expect(screen.getByText(/^26 October/)).toBeOnTheScreen();
+});
+
+test('scenario 21: on a Saturday, the agenda shows Monday and says why', async () => {
+  setClock(SATURDAY);
+
+  await openAgenda();
+
+  expect(getScreenTitle()).toBe('Monday');
+  expect(screen.getByText(/^18 January/)).toBeOnTheScreen();
+  expect(screen.getByText(/this is your next school day/i)).toBeOnTheScreen();
+});
+
+test("the day's lunch opens Menu in that week", async () => {
+  setClock(FRIDAY);
+  await openAgenda();
+  await swipeLeft();
+
+  await pressControl('link', /^Lunch/);
+
+  expect(getScreenTitle()).toBe('Menu');
+  expect(screen.getByRole('radio', { name: 'Next week' })).toBeChecked();
+});
+
+test('a swipe re-renders no other tab', async () => {
+  await openAgenda();
+  for (const tab of ['Timetable', 'Menu', 'Settings', 'Agenda']) await openTab(tab);
+  // Each render of a screen calls this hook with the screen's title.
+  const usePageTitle = jest.spyOn(pageTitleHooks, 'usePageTitle');
+
+  await swipeLeft();
+
+  expect(new Set(usePageTitle.mock.calls.flat())).toEqual(new Set(['Agenda']));
+});
