@@ -23,6 +23,13 @@ module.exports = defineConfig([
     rules: {
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXExpressionContainer > Literal[value=" "]',
+          message: 'A space outside <Text> crashes the phone app.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [standInZone, ...layerZones] },

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '../hooks/use-page-title';
@@ -14,11 +14,13 @@ export const COLUMN_CLASS_NAME = 'mx-auto w-full max-w-2xl px-4';
 /** The background, safe area and page title of a screen. */
 export function ScreenFrame({ pageTitle, children }) {
   const { top, left, right } = useSafeAreaInsets();
+  // On the website a covered screen stays in the page, where the Tab key must not reach it.
+  const isFocused = useIsFocused();
   usePageTitle(pageTitle);
   return (
     <View
       role="main"
-      className="flex-1 bg-background"
+      className={`flex-1 bg-background ${isFocused ? '' : 'web:invisible'}`}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       {children}

@@ -1,22 +1,14 @@
-import {
-  Animated,
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Modal from 'react-native-modal';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReducedMotion } from '../hooks/use-reduced-motion';
 import { useTranslation } from '../hooks/use-translation';
-import { useThemeColor } from '../theme/use-theme-color';
 import { Icon } from './Icon';
+import { SheetModal } from './SheetModal';
 import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 import { useDragToClose } from './use-drag-to-close';
 
-const MODAL_STYLE = { margin: 0 };
-const FILL_STYLE = { flex: 1 };
+// Taps beside the sheet pass through to the scrim.
+const styles = StyleSheet.create({ overlay: { flex: 1, pointerEvents: 'box-none' } });
 
 function SheetHeader({ title, subtitle, dragHandlers, onClose }) {
   const { t } = useTranslation();
@@ -53,34 +45,15 @@ function SheetHeader({ title, subtitle, dragHandlers, onClose }) {
 /** A bottom sheet, or a centred dialog on a wide display. `footer` stays visible while `children` scroll. */
 export function Sheet({ isOpen, title, subtitle, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const duration = useReducedMotion() ? 1 : 240;
-  const scrimColor = useThemeColor('scrim');
   const { dragHandlers, dragStyle } = useDragToClose(onClose);
 
   return (
-    <Modal
-      aria-label={title}
-      isVisible={isOpen}
-      style={MODAL_STYLE}
-      deviceWidth={width}
-      deviceHeight={height + insets.top + insets.bottom}
-      backdropColor={scrimColor}
-      backdropOpacity={0.5}
-      animationInTiming={duration}
-      animationOutTiming={duration}
-      backdropTransitionInTiming={duration}
-      backdropTransitionOutTiming={duration}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-    >
-      <Animated.View pointerEvents="box-none" style={[FILL_STYLE, dragStyle]}>
+    <SheetModal isOpen={isOpen} label={title} onClose={onClose}>
+      <Animated.View style={[styles.overlay, dragStyle]}>
         <KeyboardAvoidingView
           behavior="padding"
-          pointerEvents="box-none"
-          className="flex-1 justify-end wide:justify-center"
+          style={styles.overlay}
+          className="justify-end wide:justify-center"
         >
           <View
             onAccessibilityEscape={onClose}
@@ -105,6 +78,6 @@ export function Sheet({ isOpen, title, subtitle, footer, onClose, children }) {
           </View>
         </KeyboardAvoidingView>
       </Animated.View>
-    </Modal>
+    </SheetModal>
   );
 }

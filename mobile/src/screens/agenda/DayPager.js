@@ -68,6 +68,7 @@ export function DayPager({ date, renderDay, onMove }) {
       else slideToIndex();
     });
 
+  const isDragged = settledIndex === null;
   const offsets = settledIndex === index ? [0] : [-1, 0, 1];
   return (
     <GestureHandlerRootView>
@@ -85,7 +86,10 @@ export function DayPager({ date, renderDay, onMove }) {
               width={width}
               isCurrent={offset === 0}
             >
-              {renderDay(addSchoolDays(date, offset))}
+              {/* On the website, the end of a drag would otherwise click the card under the mouse. */}
+              <View className={isDragged ? 'flex-1 web:pointer-events-none' : 'flex-1'}>
+                {renderDay(addSchoolDays(date, offset))}
+              </View>
             </Page>
           ))}
         </View>

@@ -41,7 +41,6 @@ export function DishRow({ dish, onPress }) {
       <IconSquare {...CATEGORY_STYLES[dish.category]} />
       <View className="flex-1 gap-1.5">
         <View className={hasLargeText ? 'gap-1' : 'flex-row justify-between gap-3'}>
-          {' '}
           <Text className="shrink font-semibold text-[15px] leading-5 xs:text-base">
             {dish.name}
           </Text>

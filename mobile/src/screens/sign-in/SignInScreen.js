@@ -38,7 +38,6 @@ export function SignInScreen() {
         behavior="padding"
         className="flex-1"
       >
-        {' '}
         <ScrollContent reachesBottomEdge className="max-w-md gap-0 px-5 pb-2">
           <View className="grow justify-center gap-4 py-4">
             <View className="items-center pb-2">

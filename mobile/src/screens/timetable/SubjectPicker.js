@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useId, useRef, useState } from 'react';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCSSVariable } from 'uniwind';
@@ -11,6 +11,9 @@ import { useSubjectCatalog } from '../../hooks/use-school';
 import { useTranslation } from '../../hooks/use-translation';
 import { useThemeColor } from '../../theme/use-theme-color';
 import { CUSTOM_OPTION_KEY, getSubjectOptions } from './subject-options';
+
+// Moves the website's focus ring from the dropdown's inner trigger to the whole field.
+const FOCUS_RING_CLASS_NAME = 'web:focus-within:ring-2 web:ring-primary-text web:**:outline-none!';
 
 function HueDot({ hue }) {
   if (!hue) return <Icon name="create-outline" size={16} />;
@@ -59,7 +62,9 @@ export function SubjectPicker({ subjectId, customSubject, isInvalid, onChange })
   const { t } = useTranslation();
   const catalog = useSubjectCatalog();
   const { lessons } = useTimetable();
+  const listId = useId();
   const dropdownRef = useRef(null);
+  const searchInputRef = useRef(null);
   const [query, setQuery] = useState('');
   const [isExpanded, setIsExpanded] = useState(false);
   const styles = useDropdownStyles();
@@ -67,6 +72,15 @@ export function SubjectPicker({ subjectId, customSubject, isInvalid, onChange })
   const options = getSubjectOptions({ catalog, lessons, query, t });
   const selectedKey = customSubject === null ? subjectId : CUSTOM_OPTION_KEY;
   const selectedOption = options.find(({ key }) => key === selectedKey);
+
+  /** Runs once the list's modal is open; `autoFocus` comes before that and loses the focus to it. */
+  function prepareList() {
+    const searchInput = searchInputRef.current;
+    searchInput?.focus();
+    // The dropdown passes no props to its modal, which the website needs to have a name.
+    if (Platform.OS === 'web')
+      searchInput?.closest('[aria-modal]').setAttribute('aria-label', t('editor.pickSubject'));
+  }
 
   function closeList() {
     setIsExpanded(false);
@@ -85,8 +99,9 @@ export function SubjectPicker({ subjectId, customSubject, isInvalid, onChange })
       tabIndex={-1}
       aria-label={t('entry.subject')}
       aria-expanded={isExpanded}
+      aria-controls={listId}
       accessibilityValue={{ text: selectedOption?.label }}
-      className={`rounded-xl border bg-surface active:opacity-60 ${isInvalid ? 'border-red-text' : 'border-border'}`}
+      className={`rounded-xl border bg-surface active:opacity-60 ${FOCUS_RING_CLASS_NAME} ${isInvalid ? 'border-red-text' : 'border-border'}`}
       onPress={() => dropdownRef.current.open()}
     >
       <Dropdown
@@ -97,7 +112,11 @@ export function SubjectPicker({ subjectId, customSubject, isInvalid, onChange })
         inverted={false}
         autoScroll={false}
         accessibilityLabel={selectedOption?.label ?? t('editor.pickSubject')}
-        flatListProps={{ accessibilityLabel: undefined, initialNumToRender: options.length }}
+        flatListProps={{
+          id: listId,
+          accessibilityLabel: undefined,
+          initialNumToRender: options.length,
+        }}
         selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE }}
         data={options}
         labelField="label"
@@ -108,9 +127,9 @@ export function SubjectPicker({ subjectId, customSubject, isInvalid, onChange })
         renderLeftIcon={() => selectedOption && <HueDot hue={selectedOption.hue} />}
         renderRightIcon={() => <Icon name="chevron-down" size={18} />}
         renderInputSearch={() => (
-          <View className="p-3">
+          <View className="p-3" onLayout={prepareList}>
             <InputBox
-              autoFocus
+              ref={searchInputRef}
               icon="search"
               aria-label={t('editor.searchSubject')}
               placeholder={t('editor.searchSubject')}
