@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -16,6 +16,16 @@ const SWIPE_DISTANCE = 60;
 const FLICK_SECONDS = 0.15;
 
 const FILL_STYLE = { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0 };
+
+/** A browser ends a mouse drag with a click on the card where it began. */
+function useClickSuppression(isDragged) {
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isDragged) return undefined;
+    const stopClick = (event) => event.stopPropagation();
+    document.addEventListener('click', stopClick, { capture: true, once: true });
+    return () => document.removeEventListener('click', stopClick, { capture: true });
+  }, [isDragged]);
+}
 
 function Page({ index, position, width, isCurrent, children }) {
   const slideStyle = useAnimatedStyle(() => ({
@@ -68,7 +78,8 @@ export function DayPager({ date, renderDay, onMove }) {
       else slideToIndex();
     });
 
-  const isDragged = settledIndex === null;
+  useClickSuppression(settledIndex === null);
+
   const offsets = settledIndex === index ? [0] : [-1, 0, 1];
   return (
     <GestureHandlerRootView>
@@ -86,10 +97,7 @@ export function DayPager({ date, renderDay, onMove }) {
               width={width}
               isCurrent={offset === 0}
             >
-              {/* On the website, the end of a drag would otherwise click the card under the mouse. */}
-              <View className={isDragged ? 'flex-1 web:pointer-events-none' : 'flex-1'}>
-                {renderDay(addSchoolDays(date, offset))}
-              </View>
+              {renderDay(addSchoolDays(date, offset))}
             </Page>
           ))}
         </View>
