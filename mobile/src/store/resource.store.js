@@ -14,7 +14,7 @@ export function createResource({ storage, name, schema, fetchData, maxAgeMs = In
     data: null,
     fetchedAt: null,
   }));
-  const status = createStore(() => ({ isFetching: false, hasFailed: false }));
+  const status = createStore(() => ({ isFetching: false, failedAt: null }));
 
   function dropExpiredData() {
     const { fetchedAt } = cache.getState();
@@ -35,10 +35,10 @@ export function createResource({ storage, name, schema, fetchData, maxAgeMs = In
     try {
       const data = await fetchData(cache.getState().data);
       await cache.setState({ data, fetchedAt: Date.now() });
-      status.setState({ isFetching: false, hasFailed: false });
+      status.setState({ isFetching: false, failedAt: null });
       return true;
     } catch {
-      status.setState({ isFetching: false, hasFailed: true });
+      status.setState({ isFetching: false, failedAt: Date.now() });
       return false;
     }
   }

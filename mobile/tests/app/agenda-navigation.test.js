@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as pageTitleHooks from '../../src/hooks/use-page-title';
-import { FRIDAY, SATURDAY, setClock, setTimeZone } from '../support/clock';
+import { returnToForeground, sendToBackground } from '../support/app-driver';
+import { FRIDAY, SATURDAY, setClock, setTimeZone, THURSDAY, TUESDAY } from '../support/clock';
 import { addEntry } from '../support/server';
 import {
   dragAgenda,
@@ -30,6 +31,20 @@ test('a swipe right on Monday shows Friday, and Today returns', async () => {
 
   await pressButton('Today');
   expect(screen.getByText(/^11 January/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['is past', THURSDAY, 'Thursday'],
+  ['is still ahead', TUESDAY, 'Wednesday'],
+])('when the chosen day %s on a return on %s, the agenda shows %s', async (_, today, title) => {
+  await openAgenda();
+  await pressButton('Wednesday, 13 January');
+  await sendToBackground();
+
+  setClock(today);
+  await returnToForeground();
+
+  expect(getScreenTitle()).toBe(title);
 });
 
 test('a short drag keeps the day', async () => {

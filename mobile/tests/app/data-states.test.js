@@ -19,7 +19,7 @@ import {
 } from '../support/network';
 import { setUpApp } from '../support/phone';
 import { addEntry } from '../support/server';
-import { getRowLabels, openTab, pressButton } from '../support/user-actions';
+import { getRowLabels, openTab, pressButton, pullToRefresh } from '../support/user-actions';
 
 const UPDATE_FAILED = 'Could not update – try again later';
 
@@ -133,6 +133,17 @@ describe('a cold start with a cache', () => {
     expect(screen.getByText(UPDATE_FAILED)).toBeOnTheScreen();
     expectCachedPlan();
   });
+});
+
+test('a request that failed offline shows no error once the connection returns', async () => {
+  await launchSignedIn();
+  await goOffline();
+  await pullToRefresh();
+  holdResponses(ALL_PATHS);
+
+  await goOnline();
+
+  expect(screen.queryByText(UPDATE_FAILED)).not.toBeOnTheScreen();
 });
 
 test('a return to the foreground refreshes the plan', async () => {
