@@ -2,6 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
+// react-native-web removes the role of a dialog that another one covers, but keeps its aria-modal.
+const COVERED_DIALOG_SELECTOR = '[aria-modal]:not([role])';
 
 /** Contrast is only meaningful once a sheet has slid in and a pressed control has faded back. */
 async function waitForStableDocument(page) {
@@ -21,7 +23,10 @@ export async function expectAccessible(page, locator) {
   await expect(locator).toBeVisible();
   await waitForStableDocument(page);
   // The default mode opens a second page to merge the results of frames, which the website lacks.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude(COVERED_DIALOG_SELECTOR)
+    .analyze();
   const findings = violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) =>

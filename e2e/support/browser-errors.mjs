@@ -1,7 +1,5 @@
 // Chromium logs every failed request. These two failures of an API call are part of normal use.
 const EXPECTED_API_FAILURE_PATTERN = /status of 401|ERR_INTERNET_DISCONNECTED/;
-// react-native-modal subscribes to Android's back button on every platform.
-const LIBRARY_MESSAGE = 'BackHandler is not supported on web and should not be used.';
 
 function reportPolicyViolations() {
   document.addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) =>
@@ -15,7 +13,7 @@ export async function recordBrowserErrors(context) {
   await context.addInitScript(reportPolicyViolations);
   context.on('weberror', (webError) => errors.push(webError.error().stack));
   context.on('console', (message) => {
-    if (message.type() !== 'error' || message.text() === LIBRARY_MESSAGE) return;
+    if (message.type() !== 'error') return;
     const { url } = message.location();
     if (url.includes('/api/') && EXPECTED_API_FAILURE_PATTERN.test(message.text())) return;
     errors.push(`${message.text()} (${url})`);

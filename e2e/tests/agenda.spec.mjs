@@ -7,6 +7,7 @@ import {
 import { expect, test } from '../support/fixtures.mjs';
 import { getButton, getEntryRows, getHeading } from '../support/locators.mjs';
 import { CHANGE_NOTE } from '../support/sample-plan.mjs';
+import { waitForServiceWorker } from '../support/service-worker.mjs';
 import { addLesson, openTab, signIn, signInWithLesson } from '../support/user-actions.mjs';
 
 const FRIDAY = nextFriday(new Date());
@@ -22,8 +23,7 @@ async function openAgenda(page, date) {
   await expectDay(page, date);
 }
 
-async function dragHorizontally(page, startX, endX) {
-  const y = page.viewportSize().height / 2;
+async function dragHorizontally(page, startX, endX, y = page.viewportSize().height / 2) {
   await page.mouse.move(startX, y);
   await page.mouse.down();
   await page.mouse.move(endX, y, { steps: 10 });
@@ -44,6 +44,20 @@ test('a drag to the right leads from Monday to Friday', async ({ page }) => {
   await dragHorizontally(page, 80, 330);
 
   await expectDay(page, FRIDAY);
+});
+
+test('a drag that starts on a substitution changes the day and opens no sheet', async ({
+  page,
+}) => {
+  await signInWithLesson(page);
+  await openTab(page, 'Agenda');
+  const row = getEntryRows(page).first();
+  await row.scrollIntoViewIfNeeded();
+  const { y, height } = await row.boundingBox();
+  await dragHorizontally(page, 330, 120, y + height / 2);
+
+  await expectDay(page, getSchoolDay(new Date(), 1));
+  await expect(page.locator('[aria-modal=true]')).toHaveCount(0);
 });
 
 test('the arrow keys move by one school day', async ({ page }) => {
@@ -69,8 +83,10 @@ test('the week strip opens a day with its lessons', async ({ page }) => {
   await expect(page.getByRole('group', { name: 'Math, period 7, Room 204' })).toBeInViewport();
 });
 
-test('"Today" returns to the current school day', async ({ page }) => {
+test('"Today" leaves the date of the URL for the current school day', async ({ page }) => {
   await signIn(page);
+  // Loaded from the cache, the screen mounts together with its navigator.
+  await waitForServiceWorker(page);
   await openAgenda(page, MONDAY);
   await getButton(page, 'Today').click();
 
