@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { ApiError } from '../api-error.js';
 import { findActiveAccount } from '../db/users.db.js';
 import { normalizeUsername } from '../importer/normalize/username.js';
+import { createRequestQueue } from '../request-queue.js';
 import { hashPassword, verifyPassword } from './password.service.js';
 import { createSession } from './session.service.js';
 import { createSignInLimit } from './sign-in-limit.service.js';
@@ -12,12 +13,10 @@ import { createSignInLimit } from './sign-in-limit.service.js';
 const HASH_CONCURRENCY = Math.max(1, Math.min(availableParallelism(), 4) - 1);
 /** Keeps the hashing threads busy without filling the connection pool. */
 const SIGN_IN_CONCURRENCY = 2 * HASH_CONCURRENCY;
-/** Bounds the memory of waiting requests. */
-const MAX_QUEUE_LENGTH = 20_000;
 
 export async function createSignInService(database) {
   const { countAttempt, resetAttempts } = createSignInLimit(database);
-  const limitSignIns = pLimit(SIGN_IN_CONCURRENCY);
+  const enqueueSignIn = createRequestQueue(SIGN_IN_CONCURRENCY);
   const limitHashing = pLimit(HASH_CONCURRENCY);
   // Verified for unknown usernames, so that they take as long as a wrong password.
   const dummyHash = await hashPassword(randomUUID());
@@ -38,10 +37,7 @@ export async function createSignInService(database) {
 
   /** Queues a sign-in. It is skipped if `isAborted()` returns true when its turn comes. */
   function signIn({ username, password, address, isAborted }) {
-    if (limitSignIns.pendingCount >= MAX_QUEUE_LENGTH) {
-      throw new ApiError(503, 'sign_in_queue_full', 'Too many sign-ins are waiting.');
-    }
-    return limitSignIns(() => {
+    return enqueueSignIn(() => {
       if (isAborted()) throw new ApiError(408, 'request_aborted', 'The client has disconnected.');
       return verifyAndCreateSession(normalizeUsername(username), password, address);
     });

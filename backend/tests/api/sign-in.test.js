@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
+import { createRequestQueue, MAX_QUEUE_LENGTH } from '../../src/request-queue.js';
 import { MAX_FAILURE_COUNT } from '../../src/services/sign-in-limit.service.js';
+import { createSignInService } from '../../src/services/sign-in.service.js';
 import { createAccount, PASSWORD, requestSignIn } from '../support/api-client.js';
 import { test } from '../support/fixtures.js';
 
@@ -100,4 +102,18 @@ test('addresses of one IPv6 /64 network share the limit', async ({ startServer }
     'X-Forwarded-For': `2001:db8::${index + 1}`,
   }));
   expect(responses.at(-1).status).toBe(429);
+});
+
+test('a sign-in whose client has disconnected creates no session', async ({ database }) => {
+  const { signIn } = await createSignInService(database);
+  const credentials = { username: await createAccount(database), password: PASSWORD };
+  await expect(signIn({ ...credentials, isAborted: () => true })).rejects.toThrow('disconnected');
+  expect((await database.query('SELECT FROM sessions')).rowCount).toBe(0);
+});
+
+test('a full queue refuses further requests with 503', () => {
+  const enqueueTask = createRequestQueue(1);
+  const enqueueEndlessTask = () => enqueueTask(() => new Promise(() => {}));
+  for (let index = 0; index < MAX_QUEUE_LENGTH; index++) enqueueEndlessTask();
+  expect(enqueueEndlessTask).toThrow(expect.objectContaining({ status: 503 }));
 });
