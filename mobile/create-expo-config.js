@@ -40,7 +40,7 @@ module.exports = function createExpoConfig(assetDirectory) {
     web: { output: 'single', favicon: `${assetDirectory}/favicon.png`, themeColor: BRAND_COLOR },
     plugins: [
       withoutRemoteNotifications,
-      ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-localization', { supportedLocales: ['de', 'en'] }],
       [

@@ -1,1 +1,1 @@
-export { ShareScreen as default } from '../src/screens/share/ShareScreen';
+export { ShareScreen as default } from '../src/screens/large-screens';

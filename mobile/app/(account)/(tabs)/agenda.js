@@ -1,1 +1,1 @@
-export { AgendaScreen as default } from '../../../src/screens/agenda/AgendaScreen';
+export { AgendaScreen as default } from '../../../src/screens/large-screens';

@@ -1,1 +1,1 @@
-export { TimetableScreen as default } from '../../../src/screens/timetable/TimetableScreen';
+export { TimetableScreen as default } from '../../../src/screens/large-screens';
