@@ -27,6 +27,7 @@ function createProject(displayName, platform, directories, setupFiles = []) {
 
 module.exports = {
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   // With an empty cache, the first test of a run also transforms React Native.
   testTimeout: 300_000,
   projects: [

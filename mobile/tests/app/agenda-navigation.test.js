@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import * as pageTitleHooks from '../../src/hooks/use-page-title';
-import { returnToForeground, sendToBackground } from '../support/app-driver';
+import { Profiler } from 'react';
+import { appRoutes, launchApp, returnToForeground, sendToBackground } from '../support/app-driver';
 import { FRIDAY, SATURDAY, setClock, setTimeZone, THURSDAY, TUESDAY } from '../support/clock';
+import { createLesson } from '../support/fixtures';
+import { setUpApp } from '../support/phone';
 import { addEntry } from '../support/server';
 import {
   dragAgenda,
@@ -97,13 +99,30 @@ test("the day's lunch opens Menu in that week", async () => {
   expect(screen.getByRole('radio', { name: 'Next week' })).toBeChecked();
 });
 
+/** Returns the app's routes with a Profiler around each tab's screen. Its id is the route's name. */
+function createProfiledRoutes(onRender) {
+  const routesByKey = new Map(appRoutes.keys().map((key) => [key, appRoutes(key)]));
+  for (const [key, { default: TabScreen }] of routesByKey) {
+    const tabName = key.match(/\(tabs\)\/([a-z]+)\.js$/)?.[1];
+    const ProfiledScreen = () => (
+      <Profiler id={tabName} onRender={onRender}>
+        <TabScreen />
+      </Profiler>
+    );
+    if (tabName) routesByKey.set(key, { default: ProfiledScreen });
+  }
+  return Object.assign((key) => routesByKey.get(key), appRoutes);
+}
+
 test('a swipe re-renders no other tab', async () => {
-  await openAgenda();
+  const renderedTabs = new Set();
+  await setUpApp({ lessons: [createLesson()] });
+  await launchApp({ routeContext: createProfiledRoutes((tabName) => renderedTabs.add(tabName)) });
   for (const tab of ['Timetable', 'Menu', 'Settings', 'Agenda']) await openTab(tab);
-  // Each render of a screen calls this hook with the screen's title.
-  const usePageTitle = jest.spyOn(pageTitleHooks, 'usePageTitle');
+  expect(renderedTabs.size).toBe(5);
+  renderedTabs.clear();
 
   await swipeLeft();
 
-  expect(new Set(usePageTitle.mock.calls.flat())).toEqual(new Set(['Agenda']));
+  expect([...renderedTabs]).toEqual(['agenda']);
 });

@@ -149,7 +149,7 @@ describe('with a timetable in the running app', () => {
   test.each([
     ['damaged', APP_LINK.slice(0, -10), 'This link is damaged or incomplete'],
     ['oversized', APP_LINK + 'x'.repeat(20_000), 'This link is too large to be a timetable'],
-  ])('a %s link gets a message and changes nothing', async (_, url, message) => {
+  ])('a link that is %s gets a message and changes nothing', async (_, url, message) => {
     await openLink(url);
     expect(screen.getByText(message)).toBeOnTheScreen();
 

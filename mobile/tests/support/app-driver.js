@@ -11,7 +11,7 @@ import { emitAppState, emitConnection, emitUrl, setLaunchUrl } from './system-ev
 // Longer than any transition of a sheet or page.
 const ANIMATION_DURATION_MS = 400;
 
-const routeContext = getMockContext(path.join(__dirname, '../../app'));
+export const appRoutes = getMockContext(path.join(__dirname, '../../app'));
 
 /** Runs `action`, then the renders, requests and animations that follow from it. */
 export async function runAction(action = () => {}) {
@@ -25,7 +25,7 @@ export async function runAction(action = () => {}) {
 }
 
 /** Starts the app on what `phone` has stored, optionally through the link `url`. */
-export async function launchApp({ url = null } = {}) {
+export async function launchApp({ url = null, routeContext = appRoutes } = {}) {
   setLaunchUrl(url);
   render(<AppRoot app={createApp(phone)} routeContext={routeContext} />);
   await runAction();
