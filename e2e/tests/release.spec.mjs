@@ -26,7 +26,7 @@ async function deployRelease(websiteDirectory) {
   await writeFile(indexPath, html.replace('<body>', '<body data-release="next">'));
 
   const fileNames = await readdir(websiteDirectory, { recursive: true });
-  const chunkNames = fileNames.filter((name) => path.basename(name).startsWith('agenda-'));
+  const chunkNames = fileNames.filter((name) => path.basename(name).startsWith('AgendaScreen-'));
   expect(chunkNames).not.toEqual([]);
   for (const name of chunkNames) await rm(path.join(websiteDirectory, name));
 
