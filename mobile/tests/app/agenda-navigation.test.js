@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { appRoutes, launchApp, returnToForeground, sendToBackground } from '../support/app-driver';
+import {
+  appRoutes,
+  launchApp,
+  openLink,
+  returnToForeground,
+  sendToBackground,
+} from '../support/app-driver';
 import { FRIDAY, SATURDAY, setClock, setTimeZone, THURSDAY, TUESDAY } from '../support/clock';
 import { createLesson } from '../support/fixtures';
 import { setUpApp } from '../support/phone';
@@ -47,6 +53,27 @@ test.each([
   await returnToForeground();
 
   expect(getScreenTitle()).toBe(title);
+});
+
+describe('started by a link to Thursday', () => {
+  const url = `freistunde://agenda?date=${THURSDAY}`;
+
+  beforeEach(async () => {
+    await setUpApp();
+    await launchApp({ url });
+    expect(getScreenTitle()).toBe('Thursday');
+    await pressButton('Today');
+  });
+
+  test('the agenda can leave that day', () => {
+    expect(getScreenTitle()).toBe('Monday');
+  });
+
+  test('the same link works again', async () => {
+    await openLink(url);
+
+    expect(getScreenTitle()).toBe('Thursday');
+  });
 });
 
 test('a short drag keeps the day', async () => {
