@@ -1,5 +1,8 @@
-// Chromium logs every failed request. These two failures of an API call are part of normal use.
-const EXPECTED_API_FAILURE_PATTERN = /status of 401|ERR_INTERNET_DISCONNECTED/;
+// Chromium logs every failed request. These failures are part of normal use.
+const EXPECTED_FAILURE_PATTERNS = [
+  /status of 401 .*\/api\//,
+  /ERR_INTERNET_DISCONNECTED .*\/(api\/|favicon\.ico)/,
+];
 
 function reportPolicyViolations() {
   document.addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI }) =>
@@ -14,9 +17,8 @@ export async function recordBrowserErrors(context) {
   context.on('weberror', (webError) => errors.push(webError.error().stack));
   context.on('console', (message) => {
     if (message.type() !== 'error') return;
-    const { url } = message.location();
-    if (url.includes('/api/') && EXPECTED_API_FAILURE_PATTERN.test(message.text())) return;
-    errors.push(`${message.text()} (${url})`);
+    const text = `${message.text()} (${message.location().url})`;
+    if (!EXPECTED_FAILURE_PATTERNS.some((pattern) => pattern.test(text))) errors.push(text);
   });
   return errors;
 }

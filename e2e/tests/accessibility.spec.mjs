@@ -4,6 +4,7 @@ import { expectAccessible } from '../support/accessibility.mjs';
 import { test } from '../support/fixtures.mjs';
 import { getButton, getCell, getField, getHeading, getSheet } from '../support/locators.mjs';
 import { CHANGE_NOTE } from '../support/sample-plan.mjs';
+import { waitForServiceWorker } from '../support/service-worker.mjs';
 import {
   addLesson,
   closeSheet,
@@ -91,6 +92,7 @@ for (const colorScheme of ['light', 'dark']) {
       await signIn(page);
       await openTab(page, 'Menu');
       await expectAccessible(page, page.getByText('Apfelstreusel').first());
+      await waitForServiceWorker(page);
       await context.setOffline(true);
       await expectAccessible(page, page.getByRole('alert'));
       await getButton(page, 'Allergens').click();

@@ -85,7 +85,7 @@ test('the week strip opens a day with its lessons', async ({ page }) => {
 
 test('"Today" leaves the date of the URL for the current school day', async ({ page }) => {
   await signIn(page);
-  // Loaded from the cache, the screen mounts together with its navigator.
+  // From the cache, the screen can load before its navigator is ready.
   await waitForServiceWorker(page);
   await openAgenda(page, MONDAY);
   await getButton(page, 'Today').click();

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures.mjs';
 import { getButton, getField, getHeading } from '../support/locators.mjs';
 import { expectEntriesOfClass } from '../support/sample-plan.mjs';
+import { waitForServiceWorker } from '../support/service-worker.mjs';
 import {
   chooseClass,
   openTab,
@@ -20,6 +21,7 @@ test('a wrong password shows an error and stays on Sign-in', async ({ page }) =>
 test('signing in offline says that a connection is needed', async ({ page, context }) => {
   await page.goto('/');
   await expect(getField(page, 'Username')).toBeVisible();
+  await waitForServiceWorker(page);
   await context.setOffline(true);
   await submitCredentials(page);
 
