@@ -91,7 +91,7 @@ export function EntrySheet({ sheet }) {
       subtitle={`${formatDate(entry.date, 'fullDate')} · ${describePeriods(entry, t)}`}
       onClose={sheet.closeSheet}
     >
-      <KindTag kind={entry.kind} className="self-start" />
+      <KindTag entry={entry} className="self-start" />
       <CardList>
         {rows.map(({ name, icon, change }) => (
           <DetailRow key={name} icon={icon} label={t(`entry.${name}`)} change={change} />

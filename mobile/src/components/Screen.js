@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '../hooks/use-page-title';
+import { useRefresh } from '../hooks/use-refresh';
 import { useTranslation } from '../hooks/use-translation';
 import { HeaderButton } from './HeaderButton';
 import { Icon } from './Icon';
@@ -34,15 +35,18 @@ function BackButton({ fallbackRoute }) {
   return <HeaderButton icon="chevron-back" label={t('common.back')} onPress={goBack} />;
 }
 
-function RefreshButton({ onPress }) {
+function RefreshButton({ onRefresh }) {
+  const { isRefreshing, startRefresh } = useRefresh(onRefresh);
   const { t } = useTranslation();
   return (
     <Touchable
       aria-label={t('common.refresh')}
       className="-my-3.5 -ml-1.5 -mr-3 size-11 items-center justify-center rounded-full"
-      onPress={onPress}
+      onPress={startRefresh}
     >
-      <Icon name="refresh" size={16} className="text-primary-text" />
+      <View className={isRefreshing ? 'web:motion-safe:animate-spin' : undefined}>
+        <Icon name="refresh" size={16} className="text-primary-text" />
+      </View>
     </Touchable>
   );
 }
@@ -79,7 +83,7 @@ export function Screen({
           {subtitle && (
             <View className="flex-row items-center">
               <Text className="shrink text-sm text-foreground-muted">{subtitle}</Text>
-              {Platform.OS === 'web' && onRefresh && <RefreshButton onPress={onRefresh} />}
+              {Platform.OS === 'web' && onRefresh && <RefreshButton onRefresh={onRefresh} />}
             </View>
           )}
         </View>

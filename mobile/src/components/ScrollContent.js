@@ -1,7 +1,8 @@
-import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
+import { useRefresh } from '../hooks/use-refresh';
 import { useThemeColor } from '../theme/use-theme-color';
 import { COLUMN_CLASS_NAME } from './Screen';
 
@@ -15,15 +16,9 @@ const ScrollToViewContext = createContext(null);
 export function ScrollContent({ onRefresh, reachesBottomEdge = false, className, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, startRefresh } = useRefresh(onRefresh);
   const { bottom } = useSafeAreaInsets();
   const spinnerColor = useThemeColor('primary');
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
 
   const scrollToView = useCallback((view, offset) => {
     view.measureLayout(contentRef.current, (_x, y) => {
@@ -42,7 +37,7 @@ export function ScrollContent({ onRefresh, reachesBottomEdge = false, className,
         onRefresh && (
           <RefreshControl
             refreshing={isRefreshing}
-            onRefresh={handleRefresh}
+            onRefresh={startRefresh}
             colors={[spinnerColor]}
             tintColor={spinnerColor}
           />

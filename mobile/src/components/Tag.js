@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useTranslation } from '../hooks/use-translation';
+import { describeKind } from '../i18n/entry-text';
 import { KIND_STYLES } from '../theme/kinds';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export function Tag({ hue, icon, text, className }) {
   );
 }
 
-export function KindTag({ kind, className }) {
+export function KindTag({ entry, className }) {
   const { t } = useTranslation();
-  return <Tag {...KIND_STYLES[kind]} text={t(`kinds.${kind}`)} className={className} />;
+  return <Tag {...KIND_STYLES[entry.kind]} text={describeKind(entry, t)} className={className} />;
 }

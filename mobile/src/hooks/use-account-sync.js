@@ -10,8 +10,9 @@ function useRefreshInForeground(account) {
   const isForeground = useDevice((state) => state.isForeground);
   const isOnline = useDevice((state) => state.isOnline);
 
+  // Offline it runs too: that expires old caches, and the system may be wrong about the connection.
   useEffect(() => {
-    if (!isForeground || !isOnline) return undefined;
+    if (!isForeground) return undefined;
     account.refreshAll();
     const timer = setInterval(account.refreshAll, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);

@@ -1,6 +1,6 @@
 import { getAffectedTopicNames } from '../domain/alerts';
 import { createSubjectCatalog } from '../domain/subjects';
-import { describeEntry, describePeriods } from './entry-text';
+import { describeEntry, describeKind, describePeriods } from './entry-text';
 
 const MAX_BODY_LINE_COUNT = 4;
 
@@ -24,7 +24,7 @@ export function composeAlerts({
       day: formatDate(entry.date, 'weekdayShort'),
       periods: describePeriods(entry, t),
       subject: describeEntry(entry, { catalog, t }).title,
-      kind: t(`kinds.${entry.kind}`),
+      kind: describeKind(entry, t),
     });
   }
 

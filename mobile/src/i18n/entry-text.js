@@ -53,6 +53,13 @@ export function describeLesson(lesson, catalog) {
   };
 }
 
+/** Unsupervised study has the kind "other" and an absent teacher, which "Other" would not tell. */
+export function describeKind({ kind, originalTeacher, substituteTeacher, isBreakSupervision }, t) {
+  const isUnsupervised =
+    kind === 'other' && originalTeacher && !substituteTeacher && !isBreakSupervision;
+  return t(isUnsupervised ? 'entry.unsupervised' : `kinds.${kind}`);
+}
+
 /** Returns "period 3", "periods 5–6" or "break 3/4". */
 export function describePeriods(periodRange, t) {
   const range = formatPeriodRange(periodRange);

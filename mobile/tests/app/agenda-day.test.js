@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, goOffline } from '../support/app-driver';
 import { MINUTE_MS, setClock, TUESDAY } from '../support/clock';
 import { createLesson, TEACHER } from '../support/fixtures';
+import { failRequests } from '../support/network';
 import { addEntry, server } from '../support/server';
 import { getRowLabels, openAgenda, swipeLeft } from '../support/user-actions';
 
@@ -34,6 +35,14 @@ test('the current lesson counts down its minutes', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(screen.getByText('Now · 24 min left')).toBeOnTheScreen();
+});
+
+test('A and B lessons are not left out silently while the week parity is unknown', async () => {
+  failRequests('/config/parity');
+
+  await openAgenda({ lessons: [createLesson({ weekPattern: 'A' })] });
+
+  expect(screen.getByText(/^A and B week lessons are missing/)).toBeOnTheScreen();
 });
 
 describe('the summary', () => {

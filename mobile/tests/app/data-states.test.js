@@ -164,3 +164,14 @@ test('an open app refreshes within five minutes without a push message', async (
 
   expect(getRowLabels()).toHaveLength(1);
 });
+
+test('an app that stays offline drops its plan after 14 days without a restart', async () => {
+  await launchSignedIn();
+  await goOffline();
+  await sendToBackground();
+
+  setClock('2027-01-26');
+  await returnToForeground();
+
+  expect(screen.getByText('You are offline')).toBeOnTheScreen();
+});

@@ -20,6 +20,14 @@ import {
   swipeLeft,
 } from '../support/user-actions';
 
+test('unsupervised study is labelled "No teacher"', async () => {
+  addEntry({ kind: 'other' });
+
+  await launchSignedIn();
+
+  expect(screen.getByText('No teacher')).toBeOnTheScreen();
+});
+
 test('a row shows periods, subject, kind, substitute, room and note', async () => {
   addEntry({
     periodTo: 4,

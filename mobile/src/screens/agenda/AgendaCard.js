@@ -9,7 +9,7 @@ import { formatPeriodRange, getRemainingMinutes, getTimeRange } from '../../doma
 import { useDevice, useProfile } from '../../hooks/use-app';
 import { useSchool } from '../../hooks/use-school';
 import { useTranslation } from '../../hooks/use-translation';
-import { buildRowLabel, describeEntry, describeLesson } from '../../i18n/entry-text';
+import { buildRowLabel, describeEntry, describeKind, describeLesson } from '../../i18n/entry-text';
 import { KIND_STYLES } from '../../theme/kinds';
 
 const SECTION_CLASS_NAME = 'flex-row gap-2.5 px-3 py-2.5';
@@ -73,7 +73,7 @@ function EntrySection({ entry, item, catalog, nowText, onPress }) {
   const lessonHint =
     isOtherSubject && t('agenda.ownLesson', { subject: catalog.getLessonSubject(lesson).name });
   const note = [entry.note, lessonHint].filter(Boolean).join('\n');
-  const statusText = isReplaced ? t('agenda.replaced') : t(`kinds.${entry.kind}`);
+  const statusText = isReplaced ? t('agenda.replaced') : describeKind(entry, t);
   const { hue, icon } = KIND_STYLES[entry.kind];
 
   return (

@@ -40,6 +40,9 @@ function DayLessons({ date, entries, plan, onEntryPress }) {
   return (
     <>
       <DaySummary date={date} items={items} plan={plan} />
+      {parity === null && lessons.some(({ weekPattern }) => weekPattern !== 'all') && (
+        <Banner role="alert" hue="amber" icon="warning-outline" text={t('agenda.parityUnknown')} />
+      )}
       {items.length === 0 && <EmptyState icon="cafe" hue="slate" title={t('agenda.noLessons')} />}
       {items.map((item) => (
         <AgendaCard

@@ -8,7 +8,7 @@ import { COMPACT_FONT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatPeriodRange } from '../../domain/periods';
 import { useTranslation } from '../../hooks/use-translation';
-import { buildRowLabel, describeEntry } from '../../i18n/entry-text';
+import { buildRowLabel, describeEntry, describeKind } from '../../i18n/entry-text';
 import { KIND_STYLES } from '../../theme/kinds';
 
 // Leaves room for the day's heading above a row that a notification opened.
@@ -45,7 +45,7 @@ export const SubstitutionRow = memo(function SubstitutionRow(props) {
   const description = describeEntry(entry, { catalog, t });
   const classNames = showsClasses ? entry.classIds.join(', ') : null;
   const details = [
-    t(`kinds.${entry.kind}`),
+    describeKind(entry, t),
     classNames,
     entry.note,
     isNew && t('entry.new'),
@@ -75,7 +75,7 @@ export const SubstitutionRow = memo(function SubstitutionRow(props) {
               isNew && <NewBadge text={t('entry.new')} />
             )
           }
-          tags={<KindTag kind={entry.kind} />}
+          tags={<KindTag entry={entry} />}
         />
       </Touchable>
     </ScrollTarget>
