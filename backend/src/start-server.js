@@ -34,11 +34,11 @@ export async function startServer(settings, logger) {
   await once(server, 'listening');
   const schedule = startSchedule(database, logger, settings);
 
-  async function stop() {
+  async function stopServer() {
     schedule.stop();
     await Promise.all([closeHttpServer(server), pushService.stop()]);
     await database.close();
   }
 
-  return { port: server.address().port, stop };
+  return { port: server.address().port, stop: stopServer };
 }

@@ -49,7 +49,7 @@ export async function listenForEvents(database, { handlerByChannel, onConnect, o
   let client;
   let isStopped = false;
 
-  async function connect() {
+  async function connectListener() {
     client = await openListeningClient(database, handlerByChannel);
     if (isStopped) return client.end();
     onConnect();
@@ -62,14 +62,15 @@ export async function listenForEvents(database, { handlerByChannel, onConnect, o
   }
 
   function scheduleReconnect() {
-    if (!isStopped) setTimeout(() => connect().catch(scheduleReconnect), RECONNECT_DELAY_MS);
+    if (!isStopped)
+      setTimeout(() => connectListener().catch(scheduleReconnect), RECONNECT_DELAY_MS);
   }
 
-  async function stop() {
+  async function stopListening() {
     isStopped = true;
     await client.end();
   }
 
-  await connect();
-  return { stop };
+  await connectListener();
+  return { stop: stopListening };
 }

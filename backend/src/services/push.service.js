@@ -62,12 +62,12 @@ export async function startPushService(database, logger) {
     if (!isDeepStrictEqual(currentTopics, stream.topics)) registry.endStream(stream);
   }
 
-  async function stop() {
+  async function stopPushService() {
     isListening = false;
     clearInterval(heartbeatTimer);
     registry.endAllStreams();
     await listener.stop();
   }
 
-  return { openStream, stop };
+  return { openStream, stop: stopPushService };
 }

@@ -15,22 +15,22 @@ async function repeatJob(job, logger, signal) {
 
 function createImportJob(database, logger, { name, sources, intervalSeconds }) {
   const responseCache = new Map();
-  async function run() {
+  async function runClaimedImport() {
     if (!(await claimImportTick(database, name, intervalSeconds))) return;
     const { counts, warnings } = await runImport(database, name, { sources, responseCache });
     if (counts.changeCount > 0) {
       logger.info({ ...counts, warningCount: warnings.length }, `Imported the ${name}`);
     }
   }
-  return { name: `The ${name} import`, intervalSeconds, run };
+  return { name: `The ${name} import`, intervalSeconds, run: runClaimedImport };
 }
 
 function createCleanupJob(database) {
-  async function run() {
+  async function deleteExpiredData() {
     await deleteExpiredSessions(database);
     await deleteMissingAccounts(database, MISSING_ACCOUNT_RETENTION_DAYS);
   }
-  return { name: 'The cleanup', intervalSeconds: CLEANUP_INTERVAL_SECONDS, run };
+  return { name: 'The cleanup', intervalSeconds: CLEANUP_INTERVAL_SECONDS, run: deleteExpiredData };
 }
 
 /** Starts the cleanup and each import that has a source. */

@@ -22,24 +22,29 @@ export async function startDatabaseProxy(database) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   /** Drops all connections, and every new one until `restore` is called. */
-  function interrupt() {
+  function interruptConnections() {
     isAvailable = false;
     sockets.forEach((socket) => socket.destroy());
   }
 
   /** Like `interrupt`, but the existing connections stay open and never get an answer. */
-  function stall() {
+  function stallConnections() {
     isAvailable = false;
     sockets.forEach((socket) => socket.unpipe());
   }
 
   onTestFinished(() => {
-    interrupt();
+    interruptConnections();
     server.close();
   });
 
   const url = new URL(database.url);
   url.host = `127.0.0.1:${server.address().port}`;
   url.searchParams.delete('host');
-  return { url: url.href, interrupt, stall, restore: () => (isAvailable = true) };
+  return {
+    url: url.href,
+    interrupt: interruptConnections,
+    stall: stallConnections,
+    restore: () => (isAvailable = true),
+  };
 }

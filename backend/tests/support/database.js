@@ -42,7 +42,7 @@ export async function createEmptyDatabase() {
   const url = getDatabaseUrl(name);
   const database = createDatabase(url);
 
-  async function drop() {
+  async function dropDatabase() {
     // Unlike DROP DATABASE ... WITH (FORCE), this needs no right to end autovacuum workers.
     await database.close();
     await runServerStatement(
@@ -51,7 +51,7 @@ export async function createEmptyDatabase() {
     );
     await runServerStatement(`DROP DATABASE ${name}`);
   }
-  return { ...database, url, drop };
+  return { ...database, url, drop: dropDatabase };
 }
 
 export async function createSchoolDatabase(school = SCHOOL) {

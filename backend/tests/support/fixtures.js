@@ -37,7 +37,6 @@ function createServerFixture(start) {
   };
 }
 
-/* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from the pattern. */
 export const test = baseTest.extend({
   fileDatabase: [
     async ({}, use) => {

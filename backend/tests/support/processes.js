@@ -63,10 +63,15 @@ export async function startServerProcess(
   });
 
   /** Resolves with the exit code, which is null after an unhandled signal. */
-  async function stop(signal = 'SIGTERM') {
+  async function stopProcess(signal = 'SIGTERM') {
     child.kill(signal);
     const [exitCode] = await closePromise;
     return exitCode;
   }
-  return { url: `http://127.0.0.1:${port}`, pid: child.pid, getOutput: () => output, stop };
+  return {
+    url: `http://127.0.0.1:${port}`,
+    pid: child.pid,
+    getOutput: () => output,
+    stop: stopProcess,
+  };
 }

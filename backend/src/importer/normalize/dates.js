@@ -50,7 +50,7 @@ function createDate(year, month, day) {
   return isValid ? formatDate(date) : null;
 }
 
-export function addDaysToDate(date, dayCount) {
+function addDaysToDate(date, dayCount) {
   return formatDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
