@@ -66,7 +66,7 @@ export function overlapsLesson(left, right) {
   return right.weekPattern === 'all' || fitsParity(left, right.weekPattern);
 }
 
-export function hasSameSubject(left, right) {
+function hasSameSubject(left, right) {
   return left.subjectId === right.subjectId && left.customSubject === right.customSubject;
 }
 

@@ -15,7 +15,7 @@ function scrubException({ type, mechanism, stacktrace }) {
 }
 
 /** Keeps only what locates a fault in the code. Error messages go too: they can quote user input. */
-export function scrubEvent(event) {
+function scrubEvent(event) {
   const { event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta } =
     event;
   return {
