@@ -3,7 +3,6 @@ import path from 'node:path';
 import express from 'express';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/error-handler.js';
 import { createSecurityHeaders } from './middleware/security-headers.js';
-import { createThrottle } from './middleware/throttle.js';
 import { createApiRouter } from './routes/api.routes.js';
 import { createWebsiteRouter } from './routes/website.routes.js';
 import { createPlanService } from './services/plan.service.js';
@@ -12,7 +11,6 @@ import { createSignInService } from './services/sign-in.service.js';
 export async function createApp({ database, pushService, settings, logger }) {
   const app = express();
   app.set('trust proxy', settings.trustedProxies);
-  app.post('/api/auth/login', createThrottle());
   app.use(createSecurityHeaders(settings));
   app.use(
     '/api',

@@ -3,6 +3,7 @@ import http from 'node:http';
 import { createApp } from './app.js';
 import { createDatabase } from './db/database.js';
 import { assertMigrated } from './db/migrations.db.js';
+import { throttleSignIns } from './middleware/throttle-sign-ins.js';
 import { startPushService } from './services/push.service.js';
 import { startSchedule } from './services/schedule.service.js';
 
@@ -29,7 +30,10 @@ export async function startServer(settings, logger) {
   const pushService = await startPushService(database, logger);
 
   const app = await createApp({ database, pushService, settings, logger });
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const server = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    throttleSignIns(app),
+  );
   server.listen({ host: settings.host, port: settings.port, backlog: LISTEN_BACKLOG });
   await once(server, 'listening');
   const schedule = startSchedule(database, logger, settings);
