@@ -186,4 +186,27 @@ export const SCENES = [
   { name: 'share', route: `/share#${SHARED_FRAGMENT}` },
   { name: 'share-damaged', route: '/share#1.damaged' },
   { name: 'not-found', route: '/unknown' },
+  { name: 'timetable-unreadable', route: '/timetable', lessons: 'damaged' },
+  {
+    name: 'session-expired',
+    route: '/substitutions',
+    changeState: (state) => state.sessions.clear(),
+  },
+  {
+    name: 'update-failed',
+    route: '/substitutions',
+    act: async ({ page, pressControl }) => {
+      await page.waitForTimeout(500);
+      await page.route('**/api/substitutions*', failRequest);
+      await pressControl('button', 'common.refresh');
+    },
+  },
+  {
+    name: 'crash',
+    route: '/substitutions',
+    act: async ({ page, pressControl }) => {
+      await page.route('**/AgendaScreen-*', (route) => route.abort());
+      await pressControl('tab', 'tabs.agenda');
+    },
+  },
 ];

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { getHideableCourse, isEntryHidden } from '../domain/courses';
 import { getTimeRange } from '../domain/periods';
 import { useAccount, useProfile } from '../hooks/use-app';
+import { useResourceData } from '../hooks/use-resource';
 import { useSchool, useSubjectCatalog } from '../hooks/use-school';
 import { useTranslation } from '../hooks/use-translation';
 import { describeEntry, describePeriods } from '../i18n/entry-text';
@@ -65,8 +66,12 @@ export function EntrySheet({ sheet }) {
   const { t, formatDate } = useTranslation();
   const catalog = useSubjectCatalog();
   const { periods } = useSchool();
-  const entry = sheet.value;
-  if (!entry) return null;
+  const substitutions = useResourceData(useAccount().plan)?.substitutions;
+  if (!sheet.value) return null;
+
+  // An import may change or withdraw the entry while the sheet is open.
+  const currentEntry = substitutions?.find(({ id, removed }) => id === sheet.value.id && !removed);
+  const entry = currentEntry ?? sheet.value;
 
   const { title, previousTitle, teacher, room } = describeEntry(entry, { catalog, t });
   const timeRange = getTimeRange(entry, periods);
@@ -86,7 +91,7 @@ export function EntrySheet({ sheet }) {
 
   return (
     <Sheet
-      isOpen={sheet.isOpen}
+      isOpen={sheet.isOpen && currentEntry !== undefined}
       title={title}
       subtitle={`${formatDate(entry.date, 'fullDate')} · ${describePeriods(entry, t)}`}
       onClose={sheet.closeSheet}

@@ -54,6 +54,14 @@ describe('the summary', () => {
     expect(screen.getByText('School from 09:40 to 13:00 · 1 change')).toBeOnTheScreen();
   });
 
+  test('gives no start time for a day without lessons in the timetable', async () => {
+    addEntry({ kind: 'roomChange' });
+
+    await openAgenda({ lessons: [createLesson({ weekday: 1 })] });
+
+    expect(screen.getByText('1 change')).toBeOnTheScreen();
+  });
+
   test('names periods when the school has no times', async () => {
     server.state.school.periods = [];
 

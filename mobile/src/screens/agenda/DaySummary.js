@@ -9,7 +9,8 @@ import { useSchool } from '../../hooks/use-school';
 import { useTranslation } from '../../hooks/use-translation';
 
 function describeAttendance(items, periods, t) {
-  if (items.length === 0) return null;
+  // Entries alone do not tell when a day starts, if its lessons have not been entered.
+  if (!items.some(({ lesson }) => lesson)) return null;
   const attendance = getAttendance(items);
   if (!attendance) return t('agenda.allCancelled');
 
