@@ -1,7 +1,8 @@
+import { getMonday, shiftDate } from '../../school-time.js';
 import { ImportError, quoteValue } from '../import-error.js';
 import { LIMITS } from '../limits.js';
 
-// All arithmetic is on UTC midnights, so no result depends on the process's time zone.
+// Timestamps here are UTC midnights, so no result depends on the process's time zone.
 const DAY_MS = 86_400_000;
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
@@ -50,17 +51,13 @@ function createDate(year, month, day) {
   return isValid ? formatDate(date) : null;
 }
 
-function addDaysToDate(date, dayCount) {
-  return formatDate(Date.parse(date) + dayCount * DAY_MS);
-}
-
 function getWeekday(date) {
   return new Date(date).getUTCDay();
 }
 
 /** Returns the date of `weekday` (0 is Sunday) in the Monday-to-Sunday week of `date`. */
 export function getDateInWeek(date, weekday) {
-  return addDaysToDate(date, ((weekday + 6) % 7) - ((getWeekday(date) + 6) % 7));
+  return shiftDate(getMonday(date), (weekday + 6) % 7);
 }
 
 /** Returns the weekday that `text` names (0 is Sunday), or null. */

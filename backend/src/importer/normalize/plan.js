@@ -1,9 +1,9 @@
+import { getMonday } from '../../school-time.js';
 import { ImportError, quoteValue } from '../import-error.js';
 import { LIMITS, limitWarnings } from '../limits.js';
 import { normalizeAnnouncement } from './announcements.js';
 import { getCellText } from './changes.js';
 import { ClassNormalizer } from './classes.js';
-import { getDateInWeek } from './dates.js';
 import { parsePeriods } from './periods.js';
 import { normalizeSubstitution } from './substitution.js';
 import { joinDistinct } from './text.js';
@@ -72,7 +72,7 @@ function listAnnouncements(days) {
 function findWeekParity(days, today) {
   const labelledDays = days.filter((day) => day.week === 'A' || day.week === 'B');
   const day = labelledDays.find(({ date }) => date >= today) ?? labelledDays.at(-1);
-  return day ? { referenceMonday: getDateInWeek(day.date, 1), referenceParity: day.week } : null;
+  return day ? { referenceMonday: getMonday(day.date), referenceParity: day.week } : null;
 }
 
 function describeUnlistedClasses(substitutions, classNormalizer) {
