@@ -17,13 +17,20 @@ function useRefreshInForeground(account) {
     const timer = setInterval(account.refreshAll, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [account, isForeground, isOnline]);
+}
 
-  // Another tab of the website may have changed them.
-  useEffect(() => {
-    if (!isForeground) return;
-    account.timetable.getState().loadLessons();
-    account.courses.persist.rehydrate();
-  }, [account, isForeground]);
+/** Another tab of the website may have changed these while this one was in the background. */
+function useReloadOnReturn(account) {
+  const { device } = useApp();
+  useEffect(
+    () =>
+      device.subscribe((state, previousState) => {
+        if (!state.isForeground || previousState.isForeground) return;
+        account.timetable.getState().loadLessons();
+        account.courses.persist.rehydrate();
+      }),
+    [account, device],
+  );
 }
 
 function usePushMessages(account) {
@@ -61,6 +68,7 @@ function useAlertSettings(account) {
 /** Keeps the signed-in user's data current and their alerts flowing while the app runs. */
 export function useAccountSync(account) {
   useRefreshInForeground(account);
+  useReloadOnReturn(account);
   usePushMessages(account);
   useAlertSettings(account);
 }
