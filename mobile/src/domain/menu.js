@@ -6,8 +6,13 @@ export function getMenuWeek(date, today) {
   return getMonday(date) > getMonday(today) ? 'next' : 'current';
 }
 
+/** Returns the day at which `week` opens: today, or next Monday. */
+export function getOpeningDate(week, today) {
+  return week === 'next' ? getMonday(addCalendarDays(today, 7)) : today;
+}
+
 export function getWeekMenu(days, week, today) {
-  const monday = getMonday(week === 'next' ? addCalendarDays(today, 7) : today);
+  const monday = getMonday(getOpeningDate(week, today));
   return days.filter((day) => getMonday(day.date) === monday);
 }
 

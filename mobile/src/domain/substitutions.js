@@ -55,3 +55,8 @@ export function groupByDate(entries, announcements) {
 export function isImportStale(importedAt, fetchedAt) {
   return importedAt === null || fetchedAt - Date.parse(importedAt) > STALE_IMPORT_AGE_MS;
 }
+
+/** Tests whether the absence of entries in a loaded plan means that there are none. */
+export function isPlanCurrent({ data, fetchedAt, problem }) {
+  return !problem && !isImportStale(data.importedAt, fetchedAt);
+}

@@ -3,7 +3,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getAttendance } from '../../domain/agenda';
 import { getTimeRange } from '../../domain/periods';
-import { isImportStale } from '../../domain/substitutions';
+import { isPlanCurrent } from '../../domain/substitutions';
 import { useToday } from '../../hooks/use-app';
 import { useSchool } from '../../hooks/use-school';
 import { useTranslation } from '../../hooks/use-translation';
@@ -26,8 +26,7 @@ function describeChanges(date, items, plan, t) {
   const changeCount = new Set(items.flatMap((item) => item.entries)).size;
   if (changeCount > 0) return t('agenda.changeCount', { count: changeCount });
   if (!plan.data) return t('agenda.planNotLoaded');
-  const isCurrent = !plan.problem && !isImportStale(plan.data.importedAt, plan.fetchedAt);
-  if (!isCurrent) return t('agenda.noKnownChanges');
+  if (!isPlanCurrent(plan)) return t('agenda.noKnownChanges');
   return t(plan.data.publishedDates.includes(date) ? 'agenda.noChanges' : 'agenda.notPublished');
 }
 

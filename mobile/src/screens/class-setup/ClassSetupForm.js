@@ -10,7 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { classSetupSchema, MAX_TEACHER_CLASS_COUNT } from '../../domain/profile';
-import { getSharePath } from '../../domain/share-path';
+import { getStartPath } from '../../domain/share-path';
 import { useAccount, useProfile, useSession } from '../../hooks/use-app';
 import { useTranslation } from '../../hooks/use-translation';
 import { playSuccessHaptic } from '../../services/haptics.service';
@@ -59,7 +59,7 @@ export function ClassSetupForm({ classes }) {
     profile.completeClassSetup(values);
     checkPlan();
     playSuccessHaptic();
-    router.dismissTo(shareFragment ? getSharePath(shareFragment) : '/substitutions');
+    router.dismissTo(getStartPath(shareFragment));
   });
 
   const classGrid = (

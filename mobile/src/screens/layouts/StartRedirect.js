@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { getSharePath } from '../../domain/share-path';
+import { getStartPath } from '../../domain/share-path';
 import { useSession } from '../../hooks/use-app';
 
 export function StartRedirect() {
@@ -7,5 +7,5 @@ export function StartRedirect() {
   const shareFragment = useSession((state) => state.pendingShareFragment);
   if (!account) return <Redirect href="/sign-in" />;
   if (!account.profile.getState().isSetUp) return <Redirect href="/class-setup" />;
-  return <Redirect href={shareFragment ? getSharePath(shareFragment) : '/substitutions'} />;
+  return <Redirect href={getStartPath(shareFragment)} />;
 }

@@ -8,8 +8,8 @@ import {
 import { COLUMN_CLASS_NAME, Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getMenuWeek, getWeekMenu, MENU_WEEKS } from '../../domain/menu';
-import { addCalendarDays, getMonday, getUpcomingSchoolDay } from '../../domain/school-date';
+import { getMenuWeek, getOpeningDate, getWeekMenu, MENU_WEEKS } from '../../domain/menu';
+import { getUpcomingSchoolDay } from '../../domain/school-date';
 import { useAccount, useToday } from '../../hooks/use-app';
 import { useResource } from '../../hooks/use-resource';
 import { useSelectedDate } from '../../hooks/use-selected-date';
@@ -28,10 +28,6 @@ export function MenuScreen() {
   const [selectedDate, setSelectedDate] = useSelectedDate();
   const date = selectedDate ?? getUpcomingSchoolDay(today);
   const week = getMenuWeek(date, today);
-
-  function selectWeek(nextWeek) {
-    setSelectedDate(nextWeek === 'next' ? getMonday(addCalendarDays(today, 7)) : today);
-  }
 
   return (
     <Screen
@@ -52,7 +48,7 @@ export function MenuScreen() {
           label={t('menu.week')}
           options={MENU_WEEKS.map((value) => ({ value, label: t(`menu.${value}`) }))}
           value={week}
-          onChange={selectWeek}
+          onChange={(nextWeek) => setSelectedDate(getOpeningDate(nextWeek, today))}
         />
       </View>
       <ScrollContent key={week} onRefresh={account.refreshAll}>

@@ -5,7 +5,7 @@ import { CardList } from '../../components/Card';
 import { DayHeading } from '../../components/DayHeading';
 import { EmptyState } from '../../components/EmptyState';
 import { getMonday, getWeekParity } from '../../domain/school-date';
-import { groupByDate, isImportStale } from '../../domain/substitutions';
+import { groupByDate, isPlanCurrent } from '../../domain/substitutions';
 import { useAccount, useProfile, useToday } from '../../hooks/use-app';
 import { useEntries } from '../../hooks/use-entries';
 import { useResourceData } from '../../hooks/use-resource';
@@ -20,7 +20,7 @@ function NoSubstitutions({ plan }) {
   const { t } = useTranslation();
   const today = useToday();
   const title = t('substitutions.empty');
-  if (plan.problem || isImportStale(plan.data.importedAt, plan.fetchedAt)) {
+  if (!isPlanCurrent(plan)) {
     return (
       <EmptyState icon="help" hue="slate" title={title} hint={t('substitutions.emptyOutdated')} />
     );
